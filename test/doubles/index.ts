@@ -1,0 +1,7 @@
+export * from './fakeMedia'
+export * from './memoryFiles'
+export * from './memoryKeyValue'
+export * from './recordingSystem'
+export * from './scriptedPickers'
+export * from './standInJoiner'
+export * from './testServices'
