@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test'
+import { getLaunchOptions } from './dev/commands/chromium'
+
+const DEV_SERVER_PORT = 8099
+
+/** APP_URL names a preview that is already running. */
+const appUrl = process.env.APP_URL ?? `http://localhost:${DEV_SERVER_PORT}`
+
+export default defineConfig({
+  testMatch: '**/*.spec.ts',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { launchOptions: getLaunchOptions() },
+  projects: [
+    { name: 'joiner', testDir: 'test/browser/joiner' },
+    {
+      name: 'app',
+      testDir: 'test/browser/app',
+      use: { baseURL: appUrl, viewport: { width: 390, height: 844 }, screenshot: 'only-on-failure' }
+    }
+  ],
+  webServer: process.env.APP_URL
+    ? undefined
+    : {
+        command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
+        url: appUrl,
+        env: { CI: '1', BROWSER: 'none' },
+        timeout: 300_000
+      }
+})
