@@ -50,6 +50,11 @@ export function createClip(
   }
 }
 
+/** False when the probe failed at import, so that the clip has no size or duration. */
+export function isProbed(clip: DraftClip): boolean {
+  return clip.width > 0
+}
+
 export function getTrimmedMs(clip: Pick<DraftClip, 'startMs' | 'endMs'>): number {
   return clip.endMs - clip.startMs
 }

@@ -1,4 +1,4 @@
-import type { Draft, DraftClip } from '../draft/model'
+import { type Draft, type DraftClip, isProbed } from '../draft/model'
 import { fitSize, getFrameSize, rotateSize, type Size } from '../lib/geometry'
 
 /** Bars that cover less of an edge than this come from rounding and are not visible. */
@@ -8,10 +8,6 @@ const MIN_BAR_FRACTION = 0.02
 const MIN_PIXEL_FRACTION = 0.5
 
 export type FrameShape = 'Landscape' | 'Portrait' | 'Square'
-
-function isProbed(clip: DraftClip): boolean {
-  return clip.width > 0
-}
 
 function getClipFrame(clip: DraftClip): Size {
   return getFrameSize(rotateSize(clip, clip.rotation))

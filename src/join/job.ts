@@ -1,0 +1,70 @@
+import { type Draft, getClipLabel } from '../draft/model'
+import { describeSourceProblem } from '../draft/rules'
+import { DiskFullError } from '../services/files'
+import { JoinError, type JoinErrorCode } from '../services/joiner'
+
+export interface JoinJob {
+  id: string
+  status: 'idle' | 'running' | 'succeeded' | 'failed' | 'cancelled'
+  /** From 0 to 1. */
+  progress: number
+  outputUri: string | null
+  /** A cancelled job has `cancelled` when the user stopped it, and otherwise `backgrounded`. */
+  errorCode: JoinErrorCode | null
+  /** The sentence for `errorCode`. */
+  errorMessage: string | null
+  /** Null until enough progress was made to estimate it. */
+  remainingMs: number | null
+}
+
+export const IDLE_JOB: JoinJob = {
+  id: '',
+  status: 'idle',
+  progress: 0,
+  outputUri: null,
+  errorCode: null,
+  errorMessage: null,
+  remainingMs: null
+}
+
+/** Start-up time dominates any estimate made before both of these. */
+const MIN_ESTIMATE_ELAPSED_MS = 1000
+const MIN_ESTIMATE_PROGRESS = 0.02
+
+export function estimateRemainingMs(elapsedMs: number, progress: number): number | null {
+  if (elapsedMs < MIN_ESTIMATE_ELAPSED_MS || progress < MIN_ESTIMATE_PROGRESS) return null
+  return Math.round((elapsedMs * (1 - progress)) / progress)
+}
+
+export function convertToJoinError(error: unknown): JoinError {
+  if (error instanceof JoinError) return error
+  return new JoinError(
+    error instanceof DiskFullError ? 'no_space' : 'encoder_failed',
+    String(error)
+  )
+}
+
+export function describeJoinError(
+  errorCode: JoinErrorCode,
+  sourceUri: string | null,
+  draft: Draft
+): string {
+  const clip = draft.clips.find((candidate) => candidate.sourceUri === sourceUri)
+  const clipLabel = clip ? getClipLabel(clip) : 'One of the clips'
+  switch (errorCode) {
+    case 'source_unreadable':
+      return describeSourceProblem(clipLabel, 'unreadable')
+    case 'source_unsupported':
+      return describeSourceProblem(clipLabel, 'unsupported')
+    case 'audio_unsupported':
+      return 'Audio file not supported. Go back and choose another soundtrack.'
+    case 'no_space':
+      return 'There isn’t enough free space. Free some up, then retry.'
+    case 'cancelled':
+      return 'You cancelled the join. Your clips are unchanged.'
+    case 'backgrounded':
+      return 'Joining stopped when you left the app. Keep Reelknit open and retry.'
+    case 'encoder_failed':
+      return 'This device couldn’t finish the video. Close other apps, then retry.'
+  }
+}

@@ -1,0 +1,108 @@
+import { ignoreRejection } from '../lib/promises'
+import type { Services } from '../services'
+import type { StoragePaths } from './paths'
+import type { JoinedVideo } from './schemas'
+import { decodeVideo, encodeVideo, relocateVideo, type VideoDirectories } from './videoDirectories'
+
+const KEY_PREFIX = 'video:'
+
+export interface LoadedVideos {
+  videos: JoinedVideo[]
+  /** Videos that have a record but no directory. */
+  missingIds: Set<string>
+  /** False when a directory without a valid record could not be read. */
+  isComplete: boolean
+}
+
+/** Saved videos: one directory in `videos/` and one record each. */
+export class VideoStorage {
+  constructor(
+    private readonly services: Services,
+    private readonly paths: StoragePaths,
+    private readonly directories: VideoDirectories
+  ) {}
+
+  /** Rejects, before any write, when the records or `videos/` cannot be read. */
+  async loadVideos(): Promise<LoadedVideos> {
+    const [records, entries] = await Promise.all([
+      this.readRecords(),
+      this.services.files.listDirectory(this.paths.videosDirectoryUri)
+    ])
+    const directoryIds = new Set(
+      entries.filter((entry) => entry.isDirectory).map(({ name }) => name)
+    )
+    const videos = [...records.values()].filter((video) => video !== null)
+    const missingIds = new Set(videos.map(({ id }) => id).filter((id) => !directoryIds.has(id)))
+    let isComplete = true
+    for (const id of directoryIds) {
+      if (records.get(id)) continue
+      try {
+        const video = await this.recoverVideo(id, records.has(id))
+        if (video) videos.push(video)
+      } catch {
+        isComplete = false
+      }
+    }
+    return { videos, missingIds, isComplete }
+  }
+
+  /** Moves an unsaved result to `videos/` and writes its record. A rejection leaves it unsaved. */
+  async saveVideo(result: JoinedVideo): Promise<JoinedVideo> {
+    const { files } = this.services
+    const pendingUri = this.paths.getPendingUri(result.id)
+    const savedUri = this.paths.getSavedUri(result.id)
+    const video = relocateVideo(result, savedUri)
+    await files.createDirectory(this.paths.videosDirectoryUri)
+    await files.move(pendingUri, savedUri)
+    try {
+      await this.writeVideo(video)
+    } catch (writeError) {
+      try {
+        await files.move(savedUri, pendingUri)
+      } catch {
+        // The directory stays in `videos/`, so the video is saved: `loadVideos` restores its record.
+        return video
+      }
+      throw writeError
+    }
+    return video
+  }
+
+  /** The sidecar is only a backup of the record, so its failure does not fail the write. */
+  async writeVideo(video: JoinedVideo): Promise<void> {
+    await this.writeRecord(video)
+    await ignoreRejection(this.directories.writeSidecar(this.paths.getSavedUri(video.id), video))
+  }
+
+  /** The directory goes first, because `loadVideos` restores a directory that has no record. */
+  async deleteVideo(id: string): Promise<void> {
+    await this.services.files.delete(this.paths.getSavedUri(id))
+    await this.services.keyValue.removeItem(KEY_PREFIX + id)
+  }
+
+  private writeRecord(video: JoinedVideo): Promise<void> {
+    return this.services.keyValue.setItem(KEY_PREFIX + video.id, encodeVideo(video))
+  }
+
+  /** Keyed by video id. An invalid record maps to null. */
+  private async readRecords(): Promise<Map<string, JoinedVideo | null>> {
+    const { keyValue } = this.services
+    const keys = (await keyValue.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
+    const texts = await keyValue.getItems(keys)
+    return new Map(
+      keys.map((key, index) => {
+        const id = key.slice(KEY_PREFIX.length)
+        return [id, decodeVideo(texts[index] ?? '', this.paths.getSavedUri(id))]
+      })
+    )
+  }
+
+  /** An invalid record may be a later release's, so it is never overwritten here. */
+  private async recoverVideo(id: string, hasInvalidRecord: boolean): Promise<JoinedVideo | null> {
+    const contents = await this.directories.readContents(this.paths.getSavedUri(id))
+    if (!contents) return null
+    const isProbed = contents.video.durationMs > 0
+    if (isProbed && !hasInvalidRecord) await ignoreRejection(this.writeRecord(contents.video))
+    return contents.video
+  }
+}
