@@ -4,8 +4,8 @@ import { DiskFullError } from '../files'
 
 /** The texts of ENOSPC and SQLITE_FULL. Neither library gives these errors a code of their own. */
 const DISK_FULL_PATTERN = /No space left on device|database or disk is full/
-/** File systems keep a reserve, so writes fail before the free space reaches zero. */
-const MIN_WRITABLE_FREE_BYTES = 100e6
+/** The reported free space includes the system's reserve, so writes fail well above zero. */
+const MIN_WRITABLE_FREE_BYTES = 500e6
 
 export function getFreeBytes(): number | null {
   // Typed as a number, but null on iOS when the volume's attributes cannot be read.
