@@ -25,3 +25,13 @@ export const radii = {
   panel: 18,
   sheet: 24
 } as const
+
+/** One family per weight: Android ignores `fontWeight` for a font that is loaded at run time. */
+export const fontFamilies = {
+  normal: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold'
+} as const
+
+export type ColorName = keyof typeof colors

@@ -6,3 +6,8 @@ jest.mock('react-native-keyboard-controller', () =>
 )
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'))
 jest.mock('expo-video', () => jest.requireActual('./support/expoVideo'))
+// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false
+}))

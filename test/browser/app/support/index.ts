@@ -1,0 +1,3 @@
+export * from './preview'
+export * from './storedFiles'
+export * from './test'
