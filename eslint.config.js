@@ -20,7 +20,16 @@ const importZones = [
 ]
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', '**/dist', '**/.expo', '.cache', 'dev/public/generated', 'test-results']),
+  globalIgnores([
+    'android',
+    'ios',
+    '**/dist',
+    '**/.expo',
+    '.cache',
+    'dev/public/generated',
+    'dev/public/serviceWorker.js',
+    'test-results'
+  ]),
   expo,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

@@ -18,13 +18,13 @@ export async function joinDraft(
   { id, draft, signal, onProgress }: JoinDraftOptions
 ): Promise<JoinedVideo> {
   const createdAt = system.getCurrentDate()
-  const outputUri = await storage.createOutputUri(id, createdAt)
+  const outputUri = await storage.createOutputUri(id)
   const output = await joiner.join(createJoinRequest(draft), { outputUri, signal, onProgress })
   const thumbnailUri = await joiner
     .thumbnail(output.uri, 0)
     .then((cachedUri) => storage.importThumbnail(id, cachedUri))
     .catch(() => null)
-  const result: JoinedVideo = {
+  return storage.completeResult({
     id,
     title: formatDefaultTitle(createdAt),
     fileUri: output.uri,
@@ -36,7 +36,5 @@ export async function joinDraft(
     clipCount: draft.clips.length,
     audioMode: draft.audioMode,
     createdAt: createdAt.toISOString()
-  }
-  await storage.completeResult(result)
-  return result
+  })
 }

@@ -62,7 +62,7 @@ export class LibraryStore extends BaseStore<LibraryState> {
       const video = this.findVideo(id)
       if (!video) return
       const renamed = { ...video, title: titleSchema.parse(title) }
-      await this.storage.writeVideo(renamed)
+      await this.storage.updateVideo(renamed)
       this.setState({ videos: this.state.videos.map((item) => (item === video ? renamed : item)) })
     })
   }

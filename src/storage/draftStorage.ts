@@ -1,5 +1,6 @@
 import { createTaskQueue, ignoreRejection } from '../lib/promises'
 import type { Services } from '../services'
+import { moveFromCache } from './moveFromCache'
 import { getFileName, type StoragePaths } from './paths'
 import { StoredRecord } from './records'
 import { type Draft, type DraftClip, draftSchema } from './schemas'
@@ -77,15 +78,9 @@ export class DraftStorage {
     // AVFoundation selects the demuxer by file extension.
     const extension = /\.([a-z\d]{1,5})$/i.exec(cachedUri)?.[1] ?? DEFAULT_EXTENSIONS[kind]
     const uri = `${this.paths.draftDirectoryUri}/${kind}-${system.createId()}.${extension.toLowerCase()}`
-    try {
-      await files.createDirectory(this.paths.draftDirectoryUri)
-      await ignoreRejection(files.excludeFromBackup(this.paths.draftDirectoryUri))
-      await files.move(cachedUri, uri)
-      return uri
-    } catch (error) {
-      await this.deleteFile(cachedUri)
-      throw error
-    }
+    await moveFromCache(files, cachedUri, uri)
+    await ignoreRejection(files.excludeFromBackup(this.paths.draftDirectoryUri))
+    return uri
   }
 
   /** Never rejects: the next launch deletes what is left. */

@@ -1,10 +1,16 @@
 import { ignoreRejection } from '../lib/promises'
 import type { FileService } from '../services/files'
+import { moveFromCache } from './moveFromCache'
 import type { StoragePaths } from './paths'
 import type { JoinedVideo } from './schemas'
-import { formatVideoFileName, THUMBNAIL_FILE_NAME, type VideoDirectories } from './videoDirectories'
+import {
+  formatVideoFileName,
+  PARTIAL_FILE_NAME,
+  THUMBNAIL_FILE_NAME,
+  type VideoDirectories
+} from './videoDirectories'
 
-/** Running joins and unsaved results, in `pending/<id>/`. The sidecar marks a result as complete. */
+/** Running joins and unsaved results, in `pending/<id>/`. */
 export class PendingStorage {
   constructor(
     private readonly files: FileService,
@@ -22,21 +28,27 @@ export class PendingStorage {
   }
 
   /** Resolves with the URI that the joiner writes to. */
-  async createOutputUri(id: string, createdAt: Date): Promise<string> {
+  async createOutputUri(id: string): Promise<string> {
     await this.files.createDirectory(this.paths.getPendingUri(id))
     await ignoreRejection(this.files.excludeFromBackup(this.paths.pendingDirectoryUri))
-    return `${this.paths.getPendingUri(id)}/${formatVideoFileName(createdAt)}`
+    return `${this.paths.getPendingUri(id)}/${PARTIAL_FILE_NAME}`
   }
 
   /** Resolves with the thumbnail's new URI. */
   async importThumbnail(id: string, cachedUri: string): Promise<string> {
     const uri = `${this.paths.getPendingUri(id)}/${THUMBNAIL_FILE_NAME}`
-    await this.files.move(cachedUri, uri)
+    await moveFromCache(this.files, cachedUri, uri)
     return uri
   }
 
-  completeResult(video: JoinedVideo): Promise<void> {
-    return this.directories.writeSidecar(this.paths.getPendingUri(video.id), video)
+  /** Gives the joiner's output its final name, which marks the result as complete. */
+  async completeResult(output: JoinedVideo): Promise<JoinedVideo> {
+    const directoryUri = this.paths.getPendingUri(output.id)
+    const fileUri = `${directoryUri}/${formatVideoFileName(new Date(output.createdAt))}`
+    const result = { ...output, fileUri }
+    await this.directories.writeSidecar(directoryUri, result)
+    await this.files.move(output.fileUri, fileUri)
+    return result
   }
 
   deleteResult(id: string): Promise<void> {
@@ -44,9 +56,8 @@ export class PendingStorage {
   }
 
   private async loadResult(id: string): Promise<JoinedVideo | null> {
-    const contents = await this.directories.readContents(this.paths.getPendingUri(id))
-    if (contents?.hasSidecar) return contents.video
-    await this.deleteResult(id)
-    return null
+    const result = await this.directories.readVideo(this.paths.getPendingUri(id))
+    if (!result) await this.deleteResult(id)
+    return result
   }
 }

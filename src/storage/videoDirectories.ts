@@ -9,6 +9,7 @@ import { type JoinedVideo, joinedVideoSchema } from './schemas'
 import type { TemporaryFiles } from './temporaryFiles'
 
 export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg'
+export const PARTIAL_FILE_NAME = 'partial.mp4'
 const SIDECAR_FILE_NAME = 'record.json'
 const VIDEO_FILE_NAME_FORMAT = "'Joined-'yyyyMMdd-HHmm'.mp4'"
 
@@ -39,11 +40,6 @@ export function decodeVideo(text: string, directoryUri: string): JoinedVideo | n
   return video?.id === getFileName(directoryUri) ? relocateVideo(video, directoryUri) : null
 }
 
-export interface VideoDirectoryContents {
-  video: JoinedVideo
-  hasSidecar: boolean
-}
-
 /** The directory of one joined video, saved or not: its MP4, thumbnail and sidecar record. */
 export class VideoDirectories {
   constructor(
@@ -51,28 +47,34 @@ export class VideoDirectories {
     private readonly temporaryFiles: TemporaryFiles
   ) {}
 
-  /** The sidecar is moved into the directory, so it is never partially written. */
+  /** Never rejects: the sidecar is a backup, and a full disk must not cost the user the video. */
   async writeSidecar(directoryUri: string, video: JoinedVideo): Promise<void> {
     const { files } = this.services
-    const temporaryUri = await this.temporaryFiles.writeText(`${video.id}.json`, encodeVideo(video))
-    await files.delete(`${directoryUri}/${SIDECAR_FILE_NAME}`)
-    await files.move(temporaryUri, `${directoryUri}/${SIDECAR_FILE_NAME}`)
+    const sidecarUri = `${directoryUri}/${SIDECAR_FILE_NAME}`
+    try {
+      const temporaryUri = await this.temporaryFiles.writeText(
+        `${video.id}.json`,
+        encodeVideo(video)
+      )
+      await files.delete(sidecarUri)
+      await files.move(temporaryUri, sidecarUri)
+    } catch {
+      // `readVideo` falls back to the MP4 itself.
+    }
   }
 
-  /** Resolves with null when the directory holds no MP4. Rejects when a read fails. */
-  async readContents(directoryUri: string): Promise<VideoDirectoryContents | null> {
+  /** Resolves with null when the directory holds no finished MP4. Rejects when a read fails. */
+  async readVideo(directoryUri: string): Promise<JoinedVideo | null> {
     const { files } = this.services
     const names = (await files.listDirectory(directoryUri)).map(({ name }) => name)
-    const videoFileName = names.find((name) => name.endsWith('.mp4'))
+    const videoFileName = names.find((name) => name.endsWith('.mp4') && name !== PARTIAL_FILE_NAME)
     if (!videoFileName) return null
-    const hasSidecar = names.includes(SIDECAR_FILE_NAME)
-    if (hasSidecar) {
+    if (names.includes(SIDECAR_FILE_NAME)) {
       const text = await files.readText(`${directoryUri}/${SIDECAR_FILE_NAME}`)
       const video = decodeVideo(text, directoryUri)
-      if (video) return { video, hasSidecar }
+      if (video) return video
     }
-    const hasThumbnail = names.includes(THUMBNAIL_FILE_NAME)
-    return { video: await this.rebuildVideo(directoryUri, videoFileName, hasThumbnail), hasSidecar }
+    return this.rebuildVideo(directoryUri, videoFileName, names.includes(THUMBNAIL_FILE_NAME))
   }
 
   /** An MP4 that cannot be probed gets zeros, so that the user can still share or delete it. */

@@ -53,9 +53,10 @@ export class VideoStorage {
     const savedUri = this.paths.getSavedUri(result.id)
     const video = relocateVideo(result, savedUri)
     await files.createDirectory(this.paths.videosDirectoryUri)
+    await this.directories.writeSidecar(pendingUri, result)
     await files.move(pendingUri, savedUri)
     try {
-      await this.writeVideo(video)
+      await this.writeRecord(video)
     } catch (writeError) {
       try {
         await files.move(savedUri, pendingUri)
@@ -68,10 +69,9 @@ export class VideoStorage {
     return video
   }
 
-  /** The sidecar is only a backup of the record, so its failure does not fail the write. */
-  async writeVideo(video: JoinedVideo): Promise<void> {
+  async updateVideo(video: JoinedVideo): Promise<void> {
     await this.writeRecord(video)
-    await ignoreRejection(this.directories.writeSidecar(this.paths.getSavedUri(video.id), video))
+    await this.directories.writeSidecar(this.paths.getSavedUri(video.id), video)
   }
 
   /** The directory goes first, because `loadVideos` restores a directory that has no record. */
@@ -99,10 +99,10 @@ export class VideoStorage {
 
   /** An invalid record may be a later release's, so it is never overwritten here. */
   private async recoverVideo(id: string, hasInvalidRecord: boolean): Promise<JoinedVideo | null> {
-    const contents = await this.directories.readContents(this.paths.getSavedUri(id))
-    if (!contents) return null
-    const isProbed = contents.video.durationMs > 0
-    if (isProbed && !hasInvalidRecord) await ignoreRejection(this.writeRecord(contents.video))
-    return contents.video
+    const video = await this.directories.readVideo(this.paths.getSavedUri(id))
+    if (!video) return null
+    const isProbed = video.durationMs > 0
+    if (isProbed && !hasInvalidRecord) await ignoreRejection(this.writeRecord(video))
+    return video
   }
 }

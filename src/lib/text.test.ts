@@ -1,0 +1,11 @@
+import { formatMegabytes } from './text'
+
+test.each([
+  [0, '0 MB'],
+  [1, '0.1 MB'],
+  [12_340_000, '12.3 MB'],
+  [99_990_000, '100 MB'],
+  [2_160_000_000, '2160 MB']
+])('formatMegabytes(%d) is %s', (sizeBytes, expected) => {
+  expect(formatMegabytes(sizeBytes)).toBe(expected)
+})

@@ -1,0 +1,118 @@
+import {
+  getClips,
+  getTitles,
+  launchApp,
+  launchWithClips,
+  listOrphanedFiles
+} from './support/launchApp'
+
+test('cancel wins when it arrives after the joiner has finished', async () => {
+  const app = await launchWithClips()
+  const { join } = app.joiner
+  jest.spyOn(app.joiner, 'join').mockImplementation(async (request, options) => {
+    const output = await join(request, options)
+    app.join.cancelJoin()
+    return output
+  })
+  await app.join.startJoin()
+  expect(app.join.getState()).toMatchObject({ job: { status: 'cancelled' }, result: null })
+  expect(listOrphanedFiles(app)).toEqual([])
+})
+
+test('a finished video is kept when it fills the disk', async () => {
+  const app = await launchWithClips()
+  const { join } = app.joiner
+  jest
+    .spyOn(app.joiner, 'join')
+    .mockImplementation((request, options) =>
+      join(request, options).finally(() => app.files.setFreeBytes(0))
+    )
+  await app.join.startJoin()
+  expect((await launchApp(app)).join.getState().result).toMatchObject({ durationMs: 20_000 })
+})
+
+test('a second start during a job is ignored', async () => {
+  const app = await launchWithClips()
+  await Promise.all([app.join.startJoin(), app.join.startJoin()])
+  expect(app.joiner.calls.requests).toHaveLength(1)
+})
+
+test('a clip that disappears before the join is named and flagged', async () => {
+  const app = await launchWithClips()
+  const { sourceUri } = getClips(app)[1]
+  await app.files.delete(sourceUri)
+  await app.join.startJoin()
+  expect(app.join.getState().job.errorMessage).toMatch(/^Clip 2 /)
+  expect(app.draft.getState().problems).toEqual({ [sourceUri]: 'missing' })
+})
+
+test('a failed record write moves the result back, and Save can be repeated', async () => {
+  const app = await launchWithClips()
+  await app.join.startJoin()
+  const filesBefore = app.files.listAllFiles()
+  jest.spyOn(app.keyValue, 'setItem').mockRejectedValueOnce(new Error('I/O error'))
+  await expect(app.join.saveResult('Trip')).rejects.toThrow('I/O error')
+  expect(app.files.listAllFiles()).toEqual(filesBefore)
+  await app.join.saveResult('Trip')
+  expect(getTitles(app)).toEqual(['Trip'])
+})
+
+test('a video stays saved when both its record write and the rollback fail', async () => {
+  const app = await launchWithClips()
+  await app.join.startJoin()
+  jest.spyOn(app.keyValue, 'setItem').mockImplementationOnce(async () => {
+    jest.spyOn(app.files, 'move').mockRejectedValueOnce(new Error('I/O error'))
+    throw new Error('I/O error')
+  })
+  await app.join.saveResult('Trip')
+  expect(getTitles(await launchApp(app))).toEqual(['Trip'])
+})
+
+test('concurrent saves store one video', async () => {
+  const app = await launchWithClips()
+  await app.join.startJoin()
+  await Promise.all([app.join.saveResult('Trip'), app.join.saveResult('Trip')])
+  expect(getTitles(app)).toEqual(['Trip'])
+})
+
+describe('free space for 20 s of clips', () => {
+  test.each([
+    [47_999_999, { freeBytes: 47_999_999, requiredBytes: 48_000_000 }],
+    [48_000_000, null],
+    [null, null]
+  ])('%s free bytes give the shortage %j', async (freeBytes, expected) => {
+    const app = await launchWithClips()
+    app.files.setFreeBytes(freeBytes)
+    expect(await app.join.findSpaceShortage()).toEqual(expected)
+  })
+
+  test('a larger estimate from the joiner raises the requirement', async () => {
+    const app = await launchWithClips()
+    jest.spyOn(app.joiner, 'estimateSizeBytes').mockResolvedValue(41_000_000)
+    await app.draft.updateClip(getClips(app)[0].id, { isMuted: true })
+    app.files.setFreeBytes(50_000_000)
+    expect(await app.join.findSpaceShortage()).toMatchObject({ requiredBytes: 82_000_000 })
+  })
+})
+
+describe('the expected request', () => {
+  test('equals the request that Join then sends', async () => {
+    const app = await launchWithClips()
+    await app.draft.updateClip(getClips(app)[0].id, { startMs: 1500 })
+    await app.join.startJoin()
+    expect(app.joiner.calls.expectedRequests.at(-1)).toEqual(app.joiner.calls.requests[0])
+  })
+
+  test('is withdrawn by Discard', async () => {
+    const app = await launchWithClips()
+    await app.join.startJoin()
+    await app.join.discardResult()
+    expect(app.joiner.calls.expectedRequests.at(-1)).toBeNull()
+  })
+
+  test('is not set while a reopened result is unsaved', async () => {
+    const app = await launchWithClips()
+    await app.join.startJoin()
+    expect((await launchApp(app)).joiner.calls.expectedRequests).toEqual([])
+  })
+})
