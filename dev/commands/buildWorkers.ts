@@ -5,7 +5,7 @@ import type { BuildOptions } from 'esbuild'
 const DEV_DIRECTORY = path.join(__dirname, '..')
 
 /** Expo serves this directory at the root of the origin. */
-export const PUBLIC_DIRECTORY = path.join(DEV_DIRECTORY, 'public')
+const PUBLIC_DIRECTORY = path.join(DEV_DIRECTORY, 'public')
 
 export const WORKER_BUILD_OPTIONS = {
   absWorkingDir: DEV_DIRECTORY,
@@ -16,7 +16,8 @@ export const WORKER_BUILD_OPTIONS = {
     'generated/encoder.worker': 'encoder/encoder.worker.ts'
   },
   outdir: PUBLIC_DIRECTORY,
-  bundle: true
+  bundle: true,
+  target: 'es2024'
 } satisfies BuildOptions
 
 /** Writes the preview's workers, which run outside Metro's bundle, to `PUBLIC_DIRECTORY`. */
