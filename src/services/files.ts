@@ -1,4 +1,5 @@
 export interface DirectoryEntry {
+  /** Percent-encoded, so that `${directoryUri}/${name}` is the entry's URI. */
   name: string
   isDirectory: boolean
 }

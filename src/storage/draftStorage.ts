@@ -7,10 +7,11 @@ import { type Draft, type DraftClip, draftSchema } from './schemas'
 
 export type DraftFileKind = 'clip' | 'music' | 'thumbnail'
 
-const DEFAULT_EXTENSIONS: Record<DraftFileKind, string> = {
-  clip: 'mp4',
-  music: 'mp3',
-  thumbnail: 'jpg'
+/** AVFoundation selects the demuxer by file extension, and a picked file may have none. */
+function getExtension(cachedUri: string, kind: DraftFileKind): string {
+  if (kind === 'music') return 'mp3'
+  if (kind === 'thumbnail') return 'jpg'
+  return /\.([a-z\d]{2,4})$/.exec(cachedUri.toLowerCase())?.[1] ?? 'mp4'
 }
 
 export function listClipUris({ sourceUri, thumbnailUri }: DraftClip): string[] {
@@ -75,9 +76,8 @@ export class DraftStorage {
   /** Moves a cached file into `draft/` under a generated name, or deletes it on failure. */
   async importFile(cachedUri: string, kind: DraftFileKind): Promise<string> {
     const { files, system } = this.services
-    // AVFoundation selects the demuxer by file extension.
-    const extension = /\.([a-z\d]{1,5})$/i.exec(cachedUri)?.[1] ?? DEFAULT_EXTENSIONS[kind]
-    const uri = `${this.paths.draftDirectoryUri}/${kind}-${system.createId()}.${extension.toLowerCase()}`
+    const fileName = `${kind}-${system.createId()}.${getExtension(cachedUri, kind)}`
+    const uri = `${this.paths.draftDirectoryUri}/${fileName}`
     await moveFromCache(files, cachedUri, uri)
     await ignoreRejection(files.excludeFromBackup(this.paths.draftDirectoryUri))
     return uri

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { moveClip, selectClipAudio } from '../../src/draft/edits'
 import { findClip } from '../../src/draft/model'
