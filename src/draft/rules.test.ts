@@ -1,6 +1,6 @@
 import { buildDraft } from '../../test/storage/support/buildDraft'
 import { selectOriginalAudio, setAudioFile } from './edits'
-import { createTrimSchema, getJoinBlocker } from './rules'
+import { canPreview, createTrimSchema, getJoinBlocker } from './rules'
 
 test.each([
   [0, 10_000, undefined],
@@ -16,13 +16,9 @@ test.each([
   )
 })
 
-describe('getJoinBlocker', () => {
-  const draftWithMp3 = setAudioFile(buildDraft({}, {}), {
-    uri: 'a.mp3',
-    name: null,
-    durationMs: 900
-  })
+const draftWithMp3 = setAudioFile(buildDraft({}, {}), { uri: 'a.mp3', name: null, durationMs: 900 })
 
+describe('getJoinBlocker', () => {
   test('requires two clips', () => {
     expect(getJoinBlocker(buildDraft({}), {})).toBe('Add at least 2 videos')
   })
@@ -50,4 +46,14 @@ describe('getJoinBlocker', () => {
   test('ignores a missing MP3 that is not selected', () => {
     expect(getJoinBlocker(selectOriginalAudio(draftWithMp3), { 'a.mp3': 'missing' })).toBeNull()
   })
+})
+
+test.each([
+  ['no clips', false, buildDraft(), {}],
+  ['one clip', true, buildDraft({}), {}],
+  ['more than 30 minutes', true, buildDraft({ durationMs: 3_600_000 }, {}), {}],
+  ['a missing clip', false, buildDraft({}, {}), { 'b.mp4': 'missing' }],
+  ['a missing MP3', false, draftWithMp3, { 'a.mp3': 'missing' }]
+] as const)('canPreview with %s is %s', (_description, expected, draft, problems) => {
+  expect(canPreview(draft, problems)).toBe(expected)
 })

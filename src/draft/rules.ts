@@ -40,6 +40,24 @@ export function createTrimSchema(durationMs: number): z.ZodType<Trim, Trim> {
     })
 }
 
+export const MISSING_MP3_MESSAGE =
+  'The MP3 file is missing. Pick it again or choose another soundtrack.'
+
+/** True when the draft holds an MP3 that can be played, whether or not it is selected. */
+export function hasUsableAudioFile(draft: Draft, problems: SourceProblems): boolean {
+  return draft.audioFileUri !== null && !problems[draft.audioFileUri]
+}
+
+export function isSoundtrackMissing(draft: Draft, problems: SourceProblems): boolean {
+  return draft.audioMode === 'file' && !hasUsableAudioFile(draft, problems)
+}
+
+/** Unlike a join, a preview accepts a single clip and any total duration. */
+export function canPreview(draft: Draft, problems: SourceProblems): boolean {
+  const areClipsUsable = draft.clips.every((clip) => !problems[clip.sourceUri])
+  return draft.clips.length > 0 && areClipsUsable && !isSoundtrackMissing(draft, problems)
+}
+
 /** The sentence that says why `draft` cannot be joined, or null when it can. */
 export function getJoinBlocker(draft: Draft, problems: SourceProblems): string | null {
   if (draft.clips.length < MIN_CLIP_COUNT) return `Add at least ${MIN_CLIP_COUNT} videos`
@@ -50,9 +68,7 @@ export function getJoinBlocker(draft: Draft, problems: SourceProblems): string |
       return `${getClipLabel(clip)} needs a new start and end. Trim it again.`
     }
   }
-  if (draft.audioMode === 'file' && (!draft.audioFileUri || problems[draft.audioFileUri])) {
-    return 'The MP3 file is missing. Pick it again or choose another soundtrack.'
-  }
+  if (isSoundtrackMissing(draft, problems)) return MISSING_MP3_MESSAGE
   const excessMs = getTotalMs(draft) - MAX_TOTAL_MS
   if (excessMs > 0) {
     const excess = formatDuration(Math.ceil(excessMs / 1000) * 1000)
