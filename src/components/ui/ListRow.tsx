@@ -23,6 +23,7 @@ export function ListRow({
   icon,
   title,
   subtitle,
+  maxSubtitleLines,
   value,
   onPress,
   hasChevron = onPress !== undefined,
@@ -34,7 +35,7 @@ export function ListRow({
   const content = (
     <>
       <View className="w-6 items-center">{isBusy ? <Spinner /> : <Icon name={icon} size={20} color={color} />}</View>
-      <RowLabel title={title} subtitle={subtitle} color={color} />
+      <RowLabel title={title} subtitle={subtitle} maxSubtitleLines={maxSubtitleLines} color={color} />
       {value ? (
         <Text color="secondary" hasTabularDigits>
           {value}

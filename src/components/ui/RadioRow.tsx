@@ -13,7 +13,15 @@ interface RadioRowProps extends RowLabelProps {
   onPress: PressHandler
 }
 
-export function RadioRow({ title, subtitle, isSelected, isDisabled, trailing, onPress }: RadioRowProps): ReactElement {
+export function RadioRow({
+  title,
+  subtitle,
+  maxSubtitleLines,
+  isSelected,
+  isDisabled,
+  trailing,
+  onPress
+}: RadioRowProps): ReactElement {
   return (
     <Touchable
       role="radio"
@@ -30,7 +38,7 @@ export function RadioRow({ title, subtitle, isSelected, isDisabled, trailing, on
       >
         {isSelected && <View className="h-2.5 w-2.5 rounded-full bg-accent" />}
       </View>
-      <RowLabel title={title} subtitle={subtitle} />
+      <RowLabel title={title} subtitle={subtitle} maxSubtitleLines={maxSubtitleLines} />
       {trailing}
     </Touchable>
   )
