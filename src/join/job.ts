@@ -1,5 +1,6 @@
 import { type Draft, getClipLabel } from '../draft/model'
 import { describeSourceProblem } from '../draft/rules'
+import { formatCount } from '../lib/text'
 import { DiskFullError } from '../services/files'
 import { JoinError, type JoinErrorCode } from '../services/joiner'
 
@@ -31,9 +32,20 @@ export const IDLE_JOB: JoinJob = {
 const MIN_ESTIMATE_ELAPSED_MS = 1000
 const MIN_ESTIMATE_PROGRESS = 0.02
 
+const REMAINING_STEP_SECONDS = 5
+
 export function estimateRemainingMs(elapsedMs: number, progress: number): number | null {
   if (elapsedMs < MIN_ESTIMATE_ELAPSED_MS || progress < MIN_ESTIMATE_PROGRESS) return null
   return Math.round((elapsedMs * (1 - progress)) / progress)
+}
+
+/** Rounds coarsely, so that the text does not change with every progress event. */
+export function describeRemainingTime(remainingMs: number | null): string {
+  if (remainingMs === null) return 'Starting…'
+  const seconds = Math.ceil(remainingMs / 1000 / REMAINING_STEP_SECONDS) * REMAINING_STEP_SECONDS
+  if (seconds <= REMAINING_STEP_SECONDS) return 'A few seconds left'
+  if (seconds < 60) return `About ${seconds} seconds left`
+  return `About ${formatCount(Math.round(seconds / 60), 'minute')} left`
 }
 
 export function convertToJoinError(error: unknown): JoinError {

@@ -103,6 +103,13 @@ export class JoinStore extends BaseStore<JoinState> {
     }
   }
 
+  /** Rechecks the sources, then starts a job. Resolves with false when the draft cannot be joined. */
+  async retryJoin(): Promise<boolean> {
+    await this.stores.draft.checkSources()
+    void this.startJoin()
+    return this.state.job.status === 'running'
+  }
+
   /** The job's status becomes `cancelled` once its output is deleted. */
   cancelJoin(): void {
     this.abortController.abort()

@@ -46,6 +46,12 @@ test('a clip that disappears before the join is named and flagged', async () => 
   expect(app.draft.getState().problems).toEqual({ [sourceUri]: 'missing' })
 })
 
+test('a retry starts no job while a clip is missing', async () => {
+  const app = await launchWithClips()
+  await app.files.delete(getClips(app)[1].sourceUri)
+  expect(await app.join.retryJoin()).toBe(false)
+})
+
 test('a failed record write moves the result back, and Save can be repeated', async () => {
   const app = await launchWithClips()
   await app.join.startJoin()
