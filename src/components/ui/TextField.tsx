@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react'
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { mergeClasses } from '../../theme/mergeClasses'
@@ -12,6 +12,9 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   counter?: string
   hasTabularDigits?: boolean
   inputClassName?: string
+  /** Controls drawn over the ends of the input. Pad the text clear of them with `inputClassName`. */
+  leading?: ReactNode
+  trailing?: ReactNode
   ref?: Ref<TextInput>
 }
 
@@ -22,6 +25,8 @@ export function TextField({
   hasTabularDigits,
   className,
   inputClassName,
+  leading,
+  trailing,
   onFocus,
   onBlur,
   ...props
@@ -41,32 +46,36 @@ export function TextField({
           </Text>
         ) : null}
       </View>
-      <TextInput
-        aria-label={label}
-        accessibilityHint={error ?? undefined}
-        keyboardAppearance="dark"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.secondary}
-        cursorColor={colors.accent}
-        textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={mergeClasses(
-          'min-h-12 rounded-input border border-outline bg-card px-4 py-3 font-normal text-[16px] text-primary',
-          props.multiline && 'min-h-36',
-          isFocused && 'border-accent',
-          error && 'border-danger',
-          inputClassName
-        )}
-        style={hasTabularDigits ? TABULAR_DIGITS_STYLE : undefined}
-        onFocus={(event) => {
-          setIsFocused(true)
-          onFocus?.(event)
-        }}
-        onBlur={(event) => {
-          setIsFocused(false)
-          onBlur?.(event)
-        }}
-        {...props}
-      />
+      <View className="justify-center">
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? undefined}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.secondary}
+          cursorColor={colors.accent}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={mergeClasses(
+            'min-h-12 rounded-input border border-outline bg-card px-4 py-3 font-normal text-[16px] text-primary',
+            props.multiline && 'min-h-36',
+            isFocused && 'border-accent',
+            error && 'border-danger',
+            inputClassName
+          )}
+          style={hasTabularDigits ? TABULAR_DIGITS_STYLE : undefined}
+          onFocus={(event) => {
+            setIsFocused(true)
+            onFocus?.(event)
+          }}
+          onBlur={(event) => {
+            setIsFocused(false)
+            onBlur?.(event)
+          }}
+          {...props}
+        />
+        {leading && <View className="absolute left-px">{leading}</View>}
+        {trailing && <View className="absolute right-px">{trailing}</View>}
+      </View>
       {error ? (
         <Text role="alert" variant="caption" color="danger">
           {error}
