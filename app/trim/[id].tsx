@@ -1,0 +1,1 @@
+export { TrimScreen as default } from '../../src/components/trim/TrimScreen'

@@ -1,0 +1,14 @@
+import { useState } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+import type { Size } from '../../lib/geometry'
+
+/** Returns a view's size, which is 0 × 0 before the first layout, and its `onLayout` handler. */
+export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 })
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setSize({ width: layout.width, height: layout.height })
+  }
+
+  return [size, handleLayout]
+}

@@ -1,0 +1,68 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { useServices } from '../../context/ServicesContext'
+import { getClipLabel, type Draft } from '../../draft/model'
+import { useStoreState } from '../../hooks/useStoreState'
+import { describeClipSound } from '../../join/previewSound'
+import { createJoinRequest } from '../../join/request'
+import type { Size } from '../../lib/geometry'
+import { PlaybackRow } from '../player/PlaybackRow'
+import { PlayerFailure } from '../player/PlayerFailure'
+import { Notice } from '../ui/Notice'
+import { Text } from '../ui/Text'
+import { DraftPlayback } from './DraftPlayback'
+import { PreviewMusic } from './PreviewMusic'
+import { PreviewStage } from './PreviewStage'
+import { SeekBar } from './SeekBar'
+
+interface DraftPlayerProps {
+  /** Read once. To play a different draft, remount the component. */
+  draft: Draft
+  outputFrame: Size
+  onRetry: () => void
+}
+
+export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): ReactElement {
+  const { joiner } = useServices()
+  const [playback] = useState(() => new DraftPlayback(createJoinRequest(draft)))
+  const clip = draft.clips[useStoreState(playback, (state) => state.currentSlot.clipIndex)]
+  const hasFailed = useStoreState(playback, (state) => state.hasFailed)
+  const hasMusicFailed = useStoreState(playback, (state) => state.hasMusicFailed)
+  const { music } = playback.request
+
+  // The players hold up to three decoders, also while they are paused.
+  useEffect(() => joiner.suspendIdleWork(), [joiner])
+
+  return (
+    <>
+      {hasMusicFailed && (
+        <Notice
+          tone="warning"
+          message="The soundtrack couldn’t be played, so this preview leaves it out."
+          action={{ label: 'Try again', onPress: onRetry }}
+          className="mb-3"
+        />
+      )}
+      {hasFailed ? (
+        <PlayerFailure clipLabel={getClipLabel(clip)} onRetry={onRetry} />
+      ) : (
+        <PreviewStage playback={playback} outputFrame={outputFrame} />
+      )}
+      {music && !hasMusicFailed && <PreviewMusic playback={playback} music={music} />}
+      <View className="py-1">
+        <PlaybackRow playback={playback} variant="main" />
+      </View>
+      <View className="rounded-control border border-line bg-card">
+        <SeekBar playback={playback} clips={draft.clips} />
+        <View className="flex-row items-center gap-4 px-3.5 pb-3">
+          <Text variant="caption" color="primary" hasTabularDigits className="font-semibold">
+            {getClipLabel(clip)} of {draft.clips.length}
+          </Text>
+          <Text variant="caption" numberOfLines={1} className="flex-1 text-right">
+            {describeClipSound(draft, clip)}
+          </Text>
+        </View>
+      </View>
+    </>
+  )
+}
