@@ -18,6 +18,12 @@ body,
   scrollbar-width: none;
 }
 
+/* Text fields show their focus with their own border. */
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}
+
 /* react-native-web ignores `thumbColor` while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: var(--white) !important;

@@ -20,9 +20,11 @@ interface Press {
 let lastPress: Press | null = null
 
 function createPress(target: object, event?: GestureResponderEvent): Press {
-  const { pageX, pageY } = event?.nativeEvent ?? {}
+  const { pageX, pageY, timestamp } = event?.nativeEvent ?? {}
   const position = pageX && pageY ? { x: pageX, y: pageY } : null
-  return { target, timeMs: performance.now(), position }
+  // The touch's own time, because rendering after the first tap delays the second tap's handler.
+  const timeMs = timestamp ?? event?.timeStamp ?? performance.now()
+  return { target, timeMs, position }
 }
 
 function isDoubleTap(first: Press, second: Press): boolean {

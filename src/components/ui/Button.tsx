@@ -1,6 +1,6 @@
 import { cva } from 'class-variance-authority'
 import type { ReactElement } from 'react'
-import { Pressable } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { mergeClasses } from '../../theme/mergeClasses'
 import { Icon, type IconName } from './Icon'
 import { Spinner } from './Spinner'
@@ -46,16 +46,16 @@ interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function Button({ onDisabledPress, className, ...props }: ButtonProps): ReactElement {
   if (!onDisabledPress) return <StyledButton className={className} {...props} />
 
-  // A view that is announced as disabled receives no touches, so a wrapper takes them.
+  // A disabled button discards touches, so an overlay passes them to the wrapper instead.
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       className={className}
-      pointerEvents={props.isDisabled ? 'box-only' : 'box-none'}
       onPress={props.isDisabled ? onDisabledPress : undefined}
     >
       <StyledButton className="grow" {...props} />
+      {props.isDisabled && <View collapsable={false} className="absolute inset-0" />}
     </Pressable>
   )
 }

@@ -29,8 +29,8 @@ export function EmptyState({
       <View className="h-[70px] w-[70px] items-center justify-center rounded-sheet bg-raised">
         <Icon name={icon} size={30} color={iconColor} />
       </View>
-      <View className="w-full max-w-xs gap-2">
-        <Text role="heading" variant="display" className="text-center">
+      <View className="w-full max-w-[280px] gap-2">
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.5} className="text-center">
           {title}
         </Text>
         {message ? (
