@@ -10,7 +10,7 @@ const OPTIONS = {
 
 describe('getMixGains', () => {
   it('applies the volume to the music when no clip is audible', () => {
-    expect(getMixGains(0.25, [{ isAudible: false }])).toEqual({ clipGain: 1, musicGain: 0.25 })
+    expect(getMixGains(0.25, [{ isAudible: false }])).toEqual({ clipGain: 0, musicGain: 0.25 })
   })
 
   it('scales the ratio of clips to music to a sum of 1', () => {

@@ -1,6 +1,6 @@
 const FADE_OUT_SECONDS = 2
 
-/** Linear gains that sum to at most 1 wherever both sources are audible. */
+/** Linear gains that sum to at most 1. */
 export interface MixGains {
   clipGain: number
   musicGain: number
@@ -23,7 +23,7 @@ export interface MusicEnvelope {
 }
 
 export function getMixGains(musicVolume: number, clips: { isAudible: boolean }[]): MixGains {
-  if (!clips.some((clip) => clip.isAudible)) return { clipGain: 1, musicGain: musicVolume }
+  if (!clips.some((clip) => clip.isAudible)) return { clipGain: 0, musicGain: musicVolume }
   // Scales the ratio 1 : volume to a sum of 1. The clips never fall below the music or below 0.5.
   const clipGain = 1 / (1 + musicVolume)
   return { clipGain, musicGain: 1 - clipGain }
