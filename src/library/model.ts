@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format'
 import { z } from 'zod'
 
 import { countCharacters } from '../lib/text'
@@ -15,6 +16,11 @@ export const titleSchema = z
     (title) => countCharacters(title) <= MAX_TITLE_LENGTH,
     `Use ${MAX_TITLE_LENGTH} characters or fewer`
   )
+
+/** `1 May 2024, 14:32`, in local time. */
+export function formatCreationDate({ createdAt }: JoinedVideo): string {
+  return format(createdAt, 'd MMM yyyy, HH:mm')
+}
 
 export function sortNewestFirst(videos: readonly JoinedVideo[]): JoinedVideo[] {
   // UTC ISO timestamps sort as strings.

@@ -67,11 +67,15 @@ export class SettingsStore extends BaseStore<SettingsState> {
 
   /** Requests the review prompt, or else opens the store page. Resolves with false when neither works. */
   async rateApp(): Promise<boolean> {
+    const isRequested = await this.services.system.requestReview().catch(() => false)
+    if (!isRequested) return this.openStorePage()
+    await ignoreRejection(this.recordReviewPrompt())
+    return true
+  }
+
+  /** Resolves with false when the build has no `storeUrl` or no app opens it. */
+  async openStorePage(): Promise<boolean> {
     const { config, system } = this.services
-    if (await system.requestReview().catch(() => false)) {
-      await ignoreRejection(this.recordReviewPrompt())
-      return true
-    }
     if (!config.storeUrl) return false
     try {
       await system.openUrl(config.storeUrl)
