@@ -6,21 +6,18 @@ import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { formatCreationDate, type JoinedVideo } from '../../library/model'
 import { goBack } from '../navigation/goBack'
 import { Header } from '../navigation/Header'
-import { Button } from '../ui/Button'
-import { GroupCard } from '../ui/GroupCard'
-import { ListRow } from '../ui/ListRow'
+import { EmptyState } from '../ui/EmptyState'
+import { IconButton } from '../ui/IconButton'
 import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
 import { createDeleteConfirmation } from '../video/createDeleteConfirmation'
-import { NativePlayer } from '../video/NativePlayer'
-import { PlayerFrame } from '../video/PlayerFrame'
+import { ExportButtons } from '../video/ExportButtons'
+import { FittedPlayer } from '../video/FittedPlayer'
 import { useIsFileMissing } from '../video/useIsFileMissing'
 import { usePlayerMount } from '../video/usePlayerMount'
 import { useVideoExport } from '../video/useVideoExport'
 import { VideoStats } from '../video/VideoStats'
 import { TitleEditor } from './TitleEditor'
-
-const RESERVED_HEIGHT = 476
 
 interface VideoDetailViewProps {
   video: JoinedVideo
@@ -31,10 +28,10 @@ export function VideoDetailView({ video, isDeleted }: VideoDetailViewProps): Rea
   const { library } = useStores()
   const confirm = useConfirm()
   const isMissing = useIsFileMissing(video)
+  const videoExport = useVideoExport(video)
   const { isPlayerMounted, unmountPlayer, remountPlayer } = usePlayerMount()
-  const { notice, isSavingToPhotos, shareVideo, saveToPhotos } = useVideoExport(video)
   const [deleteStatus, setDeleteStatus] = useState<'idle' | 'running' | 'failed'>('idle')
-  const canExport = !isMissing && deleteStatus !== 'running'
+  const isDeleting = deleteStatus === 'running'
 
   useAnnouncement(isDeleted ? 'Video deleted' : null)
 
@@ -51,6 +48,22 @@ export function VideoDetailView({ video, isDeleted }: VideoDetailViewProps): Rea
     }
   }
 
+  const header = (
+    <Header
+      title="Video"
+      subtitle={formatCreationDate(video)}
+      onBack={goBack}
+      actions={
+        <IconButton
+          icon="trash-2"
+          label="Delete"
+          color="danger"
+          isDisabled={isDeleting || videoExport.isSavingToPhotos}
+          onPress={confirmDelete}
+        />
+      }
+    />
+  )
   const footer = (
     <>
       {deleteStatus === 'failed' && (
@@ -60,44 +73,25 @@ export function VideoDetailView({ video, isDeleted }: VideoDetailViewProps): Rea
           onDismiss={() => setDeleteStatus('idle')}
         />
       )}
-      {canExport && notice && <Notice {...notice} />}
-      <Button label="Share" icon="share" isDisabled={!canExport} onPress={shareVideo} />
+      {!isMissing && videoExport.notice && <Notice {...videoExport.notice} />}
+      <ExportButtons videoExport={videoExport} isDisabled={isMissing || isDeleting} />
     </>
   )
 
   return (
-    <Screen header={<Header title="Video" subtitle={formatCreationDate(video)} onBack={goBack} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       {isMissing ? (
-        <Notice
-          tone="warning"
-          message="This video’s file is missing, so it can’t be played or shared. You can delete it from the list."
+        <EmptyState
+          icon="video-off"
+          iconColor="warning"
+          title="File missing"
+          message="Reelknit no longer has this video. If you saved it to Photos, you’ll find it there."
         />
       ) : (
-        <PlayerFrame videoSize={video} reservedHeight={RESERVED_HEIGHT}>
-          {isPlayerMounted && <NativePlayer uri={video.fileUri} />}
-        </PlayerFrame>
+        <FittedPlayer video={video} isPlayerMounted={isPlayerMounted} />
       )}
       <VideoStats video={video} />
       <TitleEditor video={video} isDeleted={isDeleted} />
-      <GroupCard>
-        <ListRow
-          icon="download"
-          title="Save to Photos"
-          hasChevron={false}
-          isBusy={isSavingToPhotos}
-          isDisabled={!canExport}
-          onPress={saveToPhotos}
-        />
-        <ListRow
-          icon="trash-2"
-          title="Delete"
-          hasChevron={false}
-          isDestructive
-          isBusy={deleteStatus === 'running'}
-          isDisabled={isSavingToPhotos}
-          onPress={confirmDelete}
-        />
-      </GroupCard>
     </Screen>
   )
 }

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import type { JoinedVideo } from '../../library/model'
-import { Button } from '../ui/Button'
 import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
+import { ExportButtons } from '../video/ExportButtons'
 import { useVideoExport } from '../video/useVideoExport'
 
 const TITLE = 'Video saved'
@@ -18,7 +18,7 @@ interface SavedVideoCardProps {
 
 /** Offers Share and Save to Photos for the video that was just saved. */
 export function SavedVideoCard({ video, onDismiss }: SavedVideoCardProps): ReactElement {
-  const { notice, isSavingToPhotos, shareVideo, saveToPhotos } = useVideoExport(video)
+  const videoExport = useVideoExport(video)
   useAnnouncement(TITLE)
 
   return (
@@ -35,18 +35,8 @@ export function SavedVideoCard({ video, onDismiss }: SavedVideoCardProps): React
         </View>
         <IconButton icon="x" label="Close" color="secondary" iconSize={18} onPress={onDismiss} />
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Button label="Share" icon="share" className="grow px-3" onPress={shareVideo} />
-        <Button
-          label="Save to Photos"
-          icon="download"
-          variant="secondary"
-          className="grow px-3"
-          isBusy={isSavingToPhotos}
-          onPress={saveToPhotos}
-        />
-      </View>
-      {notice && <Notice {...notice} />}
+      <ExportButtons videoExport={videoExport} />
+      {videoExport.notice && <Notice {...videoExport.notice} />}
     </View>
   )
 }

@@ -10,19 +10,18 @@ export function ProcessingScreen(): ReactElement | null {
   const { system } = useServices()
   const { join } = useStores()
   const job = useStoreState(join, (state) => state.job)
-  const hasSucceeded = job.status === 'succeeded'
+  const hasResult = useStoreState(join, (state) => state.result !== null)
   const isIdle = job.status === 'idle'
   const isCancelledByUser = job.errorCode === 'cancelled'
 
   useEffect(() => {
-    if (!hasSucceeded) return
-    system.playHaptic('success')
-    router.replace('/result')
-  }, [hasSucceeded, system])
-
-  useEffect(() => {
-    if (isIdle || isCancelledByUser) router.dismissTo('/')
-  }, [isIdle, isCancelledByUser])
+    if (hasResult) {
+      system.playHaptic('success')
+      router.replace('/result')
+    } else if (isIdle || isCancelledByUser) {
+      router.dismissTo('/')
+    }
+  }, [hasResult, isIdle, isCancelledByUser, system])
 
   if (isIdle) return null
   if (job.errorMessage === null || isCancelledByUser) return <JoinProgress job={job} />

@@ -9,15 +9,13 @@ import { Header } from '../navigation/Header'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
 import { Screen } from '../ui/Screen'
-import { NativePlayer } from '../video/NativePlayer'
-import { PlayerFrame } from '../video/PlayerFrame'
+import { FittedPlayer } from '../video/FittedPlayer'
 import { TitleField } from '../video/TitleField'
 import { useTitleForm } from '../video/useTitleForm'
 import { VideoStats } from '../video/VideoStats'
 import { useResultActions } from './useResultActions'
 
 const TITLE = 'Your video is ready'
-const RESERVED_HEIGHT = 340
 
 interface ResultViewProps {
   video: JoinedVideo
@@ -59,9 +57,7 @@ export function ResultView({ video, shouldAutoplay }: ResultViewProps): ReactEle
 
   return (
     <Screen header={<Header title={TITLE} subtitle="Not saved yet" onBack={confirmDiscard} />} footer={footer}>
-      <PlayerFrame videoSize={video} reservedHeight={RESERVED_HEIGHT}>
-        {isPlayerMounted && <NativePlayer uri={video.fileUri} shouldAutoplay={shouldAutoplay && !errorMessage} />}
-      </PlayerFrame>
+      <FittedPlayer video={video} isPlayerMounted={isPlayerMounted} shouldAutoplay={shouldAutoplay && !errorMessage} />
       <VideoStats video={video} />
       <TitleField control={control} />
     </Screen>

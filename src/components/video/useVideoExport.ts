@@ -8,7 +8,7 @@ import type { Notice } from '../ui/Notice'
 
 type NoticeProps = ComponentProps<typeof Notice>
 
-interface VideoExport {
+export interface VideoExport {
   /** The outcome of the latest action, when there is one to report. */
   notice: NoticeProps | null
   isSavingToPhotos: boolean
