@@ -1,3 +1,4 @@
+import './preview/ignoreInterruptedPlayback'
 import '@expo/metro-runtime'
 import './preview/preview.css'
 

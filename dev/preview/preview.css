@@ -44,6 +44,7 @@ div:has(+ input[role='switch']) {
   height: min(844px, 100vh - 48px);
   border: 8px solid var(--raised);
   border-radius: 32px;
+  background: var(--page);
   outline: 1px solid var(--line);
 }
 

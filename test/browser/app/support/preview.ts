@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import type { Locator, Page } from '@playwright/test'
 import type { DeviceConditions } from '../../../../dev/preview/simulatedDevice'
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../../src/hooks/useGuardedPress'
