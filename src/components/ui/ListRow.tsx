@@ -13,7 +13,6 @@ interface ListRowProps extends RowLabelProps {
   value?: string
   /** Without it, the row only displays its value. */
   onPress?: PressHandler
-  hasChevron?: boolean
   isDestructive?: boolean
   isDisabled?: boolean
   isBusy?: boolean
@@ -26,7 +25,6 @@ export function ListRow({
   maxSubtitleLines,
   value,
   onPress,
-  hasChevron = onPress !== undefined,
   isDestructive,
   isDisabled,
   isBusy
@@ -41,7 +39,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {hasChevron && <Icon name="chevron-right" size={18} color="secondary" />}
+      {onPress && <Icon name="chevron-right" size={18} color="secondary" />}
     </>
   )
 
