@@ -1,10 +1,8 @@
-import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { Button } from '../ui/Button'
 import { StatusLine } from './StatusLine'
-
-const HIGHLIGHT_DURATION_MS = 2000
 
 interface ButtonWithReasonProps extends Pick<
   ComponentProps<typeof Button>,
@@ -19,17 +17,12 @@ interface ButtonWithReasonProps extends Pick<
 /** A tap on the disabled button highlights and announces the reason. */
 export function ButtonWithReason({ disabledReason, leading, variant, ...props }: ButtonWithReasonProps): ReactElement {
   const { system } = useServices()
-  const [isHighlighted, setIsHighlighted] = useState(false)
-
-  useEffect(() => {
-    if (!isHighlighted) return
-    const timer = setTimeout(() => setIsHighlighted(false), HIGHLIGHT_DURATION_MS)
-    return () => clearTimeout(timer)
-  }, [isHighlighted])
+  const [highlightedReason, setHighlightedReason] = useState<string | null>(null)
+  if (highlightedReason && highlightedReason !== disabledReason) setHighlightedReason(null)
 
   function highlightReason(): void {
     if (!disabledReason) return
-    setIsHighlighted(true)
+    setHighlightedReason(disabledReason)
     system.playHaptic('selection')
     AccessibilityInfo.announceForAccessibility(disabledReason)
   }
@@ -47,7 +40,7 @@ export function ButtonWithReason({ disabledReason, leading, variant, ...props }:
           {...props}
         />
       </View>
-      <StatusLine message={disabledReason} color={isHighlighted ? 'warning' : 'secondary'} />
+      <StatusLine message={disabledReason} color={highlightedReason ? 'warning' : 'secondary'} />
     </View>
   )
 }

@@ -15,6 +15,7 @@ import { ClipList } from './ClipList'
 
 const ACCESS_PROMPT = 'Allow access to your videos'
 const OPEN_SETTINGS_LABEL = 'Open settings'
+const PROMPT_CLASSES = 'w-full max-w-72 gap-4 self-center py-1'
 
 /** The scrolling part of Create: the clips or the empty hint, Add videos and the soundtrack row. */
 export function DraftBody({ onOpenSoundtrack }: { onOpenSoundtrack: () => void }): ReactElement {
@@ -54,8 +55,13 @@ export function DraftBody({ onOpenSoundtrack }: { onOpenSoundtrack: () => void }
 
 function EmptyHint(): ReactElement {
   return (
-    <EmptyState icon="film" title={`Add at least ${MIN_CLIP_COUNT} videos to begin`} className="py-2">
-      <View className="w-full max-w-xs">
+    <EmptyState
+      icon="film"
+      title={`Add at least ${MIN_CLIP_COUNT} videos to begin`}
+      message="Trim them, add music, make one video."
+      className={PROMPT_CLASSES}
+    >
+      <View className="w-full">
         <AddVideosButton />
       </View>
     </EmptyState>
@@ -71,9 +77,9 @@ function AccessPrompt({ onOpenSettings }: { onOpenSettings: () => Promise<void> 
       iconColor="warning"
       title={ACCESS_PROMPT}
       message="The videos you pick stay on your phone."
-      className="py-2"
+      className={PROMPT_CLASSES}
     >
-      <View className="w-full max-w-xs gap-2">
+      <View className="w-full gap-2">
         <Button label={OPEN_SETTINGS_LABEL} onPress={onOpenSettings} />
         <AddVideosButton />
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated'
 import { getDragTop, getRowTop, moveRow, type Row } from '../../lib/reorder'
@@ -44,14 +44,15 @@ export function DraggableRow({
     return { transform: [{ translateY: withTiming(top, ROW_ANIMATION) }] }
   })
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The height is 0 while the navigator hides this screen.
+    if (layout.height > 0) onHeightChange(layout.height)
+  }
+
   return (
     <Animated.View style={[styles.row, isActive && styles.activeRow, positionStyle]}>
       <GestureDetector gesture={longPressGesture} touchAction="pan-y">
-        <View
-          collapsable={false}
-          className="pb-2"
-          onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-        >
+        <View collapsable={false} className="pb-2" onLayout={handleLayout}>
           {children}
         </View>
       </GestureDetector>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { useConfirm } from '../../context/ConfirmContext'
 import { useStores } from '../../context/StoresContext'
 import { canPreview, getJoinBlocker } from '../../draft/rules'
@@ -37,8 +38,12 @@ export function JoinControls(): ReactElement {
 
   return (
     <>
-      {isPlayable && <StatusLine message={describeOutput(draft, estimatedSizeBytes)} color="primary" />}
-      {!blocker && <StatusLine message={describeDownscaling(draft)} color="warning" />}
+      {isPlayable && (
+        <View>
+          <StatusLine message={describeOutput(draft, estimatedSizeBytes)} color="primary" />
+          {!blocker && <StatusLine message={describeDownscaling(draft)} />}
+        </View>
+      )}
       <ButtonWithReason
         label="Join"
         disabledReason={blocker}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
 import { useServices } from '../../context/ServicesContext'
 import {
   findDropIndex,
@@ -36,7 +36,10 @@ export function useRowDrag(
   const pendingMove = useSharedValue<RowMove | null>(null)
   const [activeRow, setActiveRow] = useState<{ id: string; isDropped: boolean } | null>(null)
 
-  useEffect(() => pendingMove.set(null), [pendingMove, rows])
+  // Queued on the UI thread behind the rows' new styles, so that the old order is never displayed.
+  useEffect(() => {
+    scheduleOnUI(() => pendingMove.set(null))
+  }, [pendingMove, rows])
 
   useEffect(() => {
     if (!activeRow?.isDropped) return
