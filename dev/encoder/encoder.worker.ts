@@ -1,12 +1,14 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder'
 import { registerAc3Decoder } from '@mediabunny/ac3'
 import { expose } from 'comlink'
+import { registerDecoder } from 'mediabunny'
 import type { ThumbnailPlan } from '../../modules/joiner/src/encoder.types'
 import { writeMp4 } from '../../modules/joiner/src/media/output'
 import type { RenderPlan, VideoFormat } from '../../modules/joiner/src/plan.types'
 import { JoinError } from '../../src/services/joiner'
 import { deleteEntry } from '../files/entries'
 import { openWriter } from '../files/randomAccess'
+import { TimestampedDecoder } from './audio/timestampedDecoder'
 import { probeMedia } from './probe'
 import { writeThumbnail } from './thumbnail'
 import { getSupportedFormat } from './video/h264'
@@ -15,6 +17,7 @@ import { writeTracks } from './writeTracks'
 
 registerAacEncoder()
 registerAc3Decoder()
+registerDecoder(TimestampedDecoder)
 
 const cancellation = Promise.withResolvers<never>()
 

@@ -1,34 +1,41 @@
-import { AudioSampleSink, VideoSampleSink } from 'mediabunny'
+import { AudioSampleSink } from 'mediabunny'
 import type { InputAudioTrack, InputVideoTrack } from 'mediabunny'
 import type {
   AudioTrackProbe,
   MediaProbe,
   VideoTrackProbe
 } from '../../modules/joiner/src/encoder.types'
+import { rotateSize } from '../../src/lib/geometry'
+import type { Size } from '../../src/lib/geometry'
 import type { SourceTrack } from './source/source'
 import { withCachedSource } from './source/sourceCache'
+import { decodeSampleAt } from './video/decode'
 import { createFrameTimeMapper } from './video/frameTime'
+
+/** Phones apply the pixel aspect ratio to the width. Mediabunny enlarges either edge. */
+async function getDisplaySize(track: InputVideoTrack): Promise<Size> {
+  const { num, den } = await track.getPixelAspectRatio()
+  const width = Math.round(((await track.getCodedWidth()) * num) / den)
+  return rotateSize({ width, height: await track.getCodedHeight() }, await track.getRotation())
+}
 
 // Each probe decodes the start of its track, because a valid index can describe corrupt packets.
 
 async function probeVideo(video: SourceTrack<InputVideoTrack>): Promise<VideoTrackProbe> {
-  const { track, endUs } = video
-  const isDecodable = await track.canDecode()
+  const { track, endUs, isDecodable } = video
   if (isDecodable) {
     const toFrameTime = await createFrameTimeMapper(video)
-    const sample = await new VideoSampleSink(track).getSample(toFrameTime(0))
-    if (!sample) throw new Error('the first video frame does not decode')
+    const sample = await decodeSampleAt(track, toFrameTime(0))
     sample.close()
   }
-  const [width, height] = await Promise.all([track.getDisplayWidth(), track.getDisplayHeight()])
-  return { width, height, durationUs: endUs, isDecodable }
+  return { ...(await getDisplaySize(track)), durationUs: endUs, isDecodable }
 }
 
 async function probeAudio({
   track,
-  endUs
+  endUs,
+  isDecodable
 }: SourceTrack<InputAudioTrack>): Promise<AudioTrackProbe> {
-  const isDecodable = await track.canDecode()
   if (isDecodable) {
     const sample = await new AudioSampleSink(track).getSample(await track.getFirstTimestamp())
     sample?.close()

@@ -1,4 +1,4 @@
-import { EncodedPacketSink, VideoSampleSink } from 'mediabunny'
+import { EncodedPacketSink } from 'mediabunny'
 import type { InputVideoTrack } from 'mediabunny'
 import type { ThumbnailPlan } from '../../modules/joiner/src/encoder.types'
 import { deleteEntry } from '../files/entries'
@@ -7,6 +7,7 @@ import { getDecodableVideo } from './source/source'
 import type { Source, SourceTrack } from './source/source'
 import { withCachedSource } from './source/sourceCache'
 import { createCanvasContext } from './video/canvas'
+import { decodeSampleAt } from './video/decode'
 import { createFrameTimeMapper } from './video/frameTime'
 
 const JPEG_QUALITY = 0.85
@@ -33,10 +34,9 @@ async function selectFrameTime(
 }
 
 async function renderJpeg(source: Source, plan: ThumbnailPlan): Promise<Blob> {
-  const video = await getDecodableVideo(source)
+  const video = getDecodableVideo(source)
   const frameTime = await selectFrameTime(video, plan)
-  using sample = await new VideoSampleSink(video.track).getSample(frameTime)
-  if (!sample) throw new Error(`no video frame decodes at timeUs ${plan.timeUs}`)
+  using sample = await decodeSampleAt(video.track, frameTime)
 
   const { displayWidth, displayHeight } = sample
   const scale = Math.min(1, plan.maxEdge / Math.max(displayWidth, displayHeight))

@@ -1,8 +1,9 @@
 import type { Encoder } from '../../modules/joiner/src/encoder.types'
 import type { RenderPlan } from '../../modules/joiner/src/plan.types'
+import { PRE_RENDER_DEBOUNCE_MS } from '../../modules/joiner/src/prerender/preRenderer'
 
 /** Longer than any pause that the joiner makes before or between its idle renders. */
-const IDLE_THRESHOLD_MS = 3000
+const IDLE_THRESHOLD_MS = PRE_RENDER_DEBOUNCE_MS + 1000
 const POLL_INTERVAL_MS = 50
 
 export interface ObservedEncoder extends Encoder {

@@ -9,8 +9,8 @@ import { createResampler } from './resampler'
 import type { Resampler } from './resampler'
 import { countSamples, createSilence, mixToStereo, sliceSamples } from './stereo'
 
-/** A smaller jump in the timestamps is jitter, and following it would click. */
-const MIN_GAP_SECONDS = 0.015
+/** Audio may drift this far from its timestamps unnoticed. Correcting it inserts an audible gap. */
+const MAX_DRIFT_SECONDS = 0.05
 /** Decoded on both sides of a range, to fill the resampler's filter. */
 const MARGIN_SECONDS = 0.01
 const SILENCE_BLOCK_SAMPLE_COUNT = 48_000
@@ -64,7 +64,7 @@ async function* decodeSpan(
     const { sampleRate, timestamp } = sample
     if (
       run?.sampleRate !== sampleRate ||
-      Math.abs(timestamp - run.nextTimestamp) > MIN_GAP_SECONDS
+      Math.abs(timestamp - run.nextTimestamp) > MAX_DRIFT_SECONDS
     ) {
       if (run) yield appendBlock(run, run.resampler.flush())
       const timeUs = toPresentationTimeUs(span, timestamp * US_PER_SECOND)
@@ -88,7 +88,7 @@ export async function* decodeRange(
 ): AsyncGenerator<Float32Array> {
   if (!source.audio) return yield* generateSilence(range.sampleCount)
   const { track, spans } = source.audio
-  await assertDecodable(source, track)
+  assertDecodable(source.uri, source.audio)
 
   const toIndex = (timeUs: number): number => usToCount(timeUs - range.startUs, range.sampleRate)
   let nextIndex = 0

@@ -1,6 +1,8 @@
 import { MP3 } from 'mediabunny'
 import type { Input, InputAudioTrack, InputTrack, InputVideoTrack } from 'mediabunny'
+import { toBytes, toHex } from '../../../modules/joiner/src/copy/bytes'
 import { toJoinError } from '../../../modules/joiner/src/errors'
+import { listChildBoxes } from '../../../modules/joiner/src/media/boxes'
 import { openInput } from '../../../modules/joiner/src/media/input'
 import type { MediaInput } from '../../../modules/joiner/src/media/input'
 import {
@@ -8,6 +10,7 @@ import {
   findTrackBoxes,
   readMovieBoxes
 } from '../../../modules/joiner/src/media/trackBoxes'
+import type { TrackBoxes } from '../../../modules/joiner/src/media/trackBoxes'
 import { secondsToUs } from '../../../modules/joiner/src/units'
 import type { RandomAccessReader } from '../../../src/services/files'
 import { JoinError } from '../../../src/services/joiner'
@@ -16,11 +19,15 @@ import { getEditSpans } from './editSpans'
 import type { EditSpan } from './editSpans'
 import { readMp3PaddingSampleCount } from './mp3Padding'
 
+/** The fields of a video sample description that precede its child boxes. */
+const VISUAL_SAMPLE_ENTRY_BYTES = 78
+
 /** A track on the presentation timeline, whose zero is where the file's earliest track starts. */
 export interface SourceTrack<Track extends InputTrack> {
   track: Track
   spans: EditSpan[]
   endUs: number
+  isDecodable: boolean
 }
 
 export interface Source {
@@ -57,8 +64,19 @@ async function findAudioTrack(input: Input): Promise<InputAudioTrack | null> {
   return tracks[0] ?? null
 }
 
+/** Mediabunny decodes every packet with one configuration, which would garble the other packets. */
+function hasSeveralAvcConfigurations(boxes: TrackBoxes | null): boolean {
+  const configurations = (boxes?.sampleDescriptions ?? [])
+    .flatMap((description) => listChildBoxes(description, VISUAL_SAMPLE_ENTRY_BYTES))
+    .filter((box) => box.type === 'avcC')
+  return new Set(configurations.map((box) => toHex(toBytes(box.body)))).size > 1
+}
+
 async function readPaddingUs(media: MediaInput, track: InputTrack): Promise<number> {
   if (!track.isAudioTrack() || (await media.input.getFormat()) !== MP3) return 0
+  // A file that was cut or extended no longer ends where its header says.
+  const headerEndUs = secondsToUs((await track.getDurationFromMetadata()) ?? 0)
+  if (headerEndUs !== secondsToUs(await track.computeDuration())) return 0
   return secondsToUs((await readMp3PaddingSampleCount(media)) / (await track.getSampleRate()))
 }
 
@@ -72,12 +90,14 @@ export async function openSource(uri: string): Promise<Source> {
 
   async function placeTrack<Track extends InputTrack>(track: Track): Promise<SourceTrack<Track>> {
     const endUs = (await computeTrackEndUs(movie, track)) - (await readPaddingUs(media, track))
-    const spans = getEditSpans(findTrackBoxes(movie, track)?.edits ?? [], endUs).map((span) => ({
+    const boxes = findTrackBoxes(movie, track)
+    const spans = getEditSpans(boxes?.edits ?? [], endUs).map((span) => ({
       ...span,
       startUs: span.startUs - originUs,
       endUs: span.endUs - originUs
     }))
-    return { track, spans, endUs: endUs - originUs }
+    const isDecodable = (await track.canDecode()) && !hasSeveralAvcConfigurations(boxes)
+    return { track, spans, endUs: endUs - originUs, isDecodable }
   }
 
   return {
@@ -88,14 +108,17 @@ export async function openSource(uri: string): Promise<Source> {
   }
 }
 
-export async function assertDecodable({ uri }: Source, track: InputTrack): Promise<void> {
-  if (await track.canDecode()) return
+export function assertDecodable(
+  uri: string,
+  { track, isDecodable }: SourceTrack<InputTrack>
+): void {
+  if (isDecodable) return
   throw new JoinError('source_unsupported', `no decoder for the ${track.type} track`, uri)
 }
 
-export async function getDecodableVideo(source: Source): Promise<SourceTrack<InputVideoTrack>> {
+export function getDecodableVideo(source: Source): SourceTrack<InputVideoTrack> {
   if (!source.video) throw new Error('the file has no video track')
-  await assertDecodable(source, source.video.track)
+  assertDecodable(source.uri, source.video)
   return source.video
 }
 

@@ -15,9 +15,7 @@ export async function createFrameTimeMapper({
   track,
   spans
 }: SourceTrack<InputVideoTrack>): Promise<(timeUs: number) => number> {
-  const firstKeyframe = await new EncodedPacketSink(track).getFirstKeyPacket({
-    verifyKeyPackets: true
-  })
+  const firstKeyframe = await new EncodedPacketSink(track).getFirstKeyPacket()
   if (!firstKeyframe) throw new Error('the video track has no keyframe')
   return (timeUs) => {
     const span = spans.findLast(({ startUs }) => startUs <= timeUs) ?? spans[0]

@@ -1,9 +1,10 @@
-import { VideoSample, VideoSampleSink } from 'mediabunny'
+import { VideoSample } from 'mediabunny'
 import type { VideoPlan, VideoSegment } from '../../../modules/joiner/src/plan.types'
 import { US_PER_SECOND } from '../../../modules/joiner/src/units'
 import { getDecodableVideo, readSource } from '../source/source'
 import type { Source } from '../source/source'
 import { createCompositor } from './compositor'
+import { decodeSamplesAt } from './decode'
 import { createFrameTimeMapper } from './frameTime'
 
 /** The source time that each output frame of `segment` shows. */
@@ -18,7 +19,7 @@ async function* renderSegment(
   segment: VideoSegment,
   source: Source
 ): AsyncGenerator<VideoSample> {
-  const video = await getDecodableVideo(source)
+  const video = getDecodableVideo(source)
   const frameTimes = getSourceTimesUs(plan, segment).map(await createFrameTimeMapper(video))
   const { matrix } = await video.track.getColorSpace()
   const composeFrame = createCompositor(plan.format, segment, Boolean(matrix))
@@ -26,8 +27,7 @@ async function* renderSegment(
   let frameIndex = segment.firstFrameIndex
   let frame: VideoFrame | undefined
   try {
-    for await (using sample of new VideoSampleSink(video.track).samplesAtTimestamps(frameTimes)) {
-      if (!sample) throw new Error(`no video frame decodes for output frame ${frameIndex}`)
+    for await (using sample of decodeSamplesAt(video.track, frameTimes)) {
       // A source below the output frame rate repeats samples, which are composed only once.
       if (frame?.timestamp !== sample.microsecondTimestamp) {
         frame?.close()
