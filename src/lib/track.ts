@@ -1,6 +1,7 @@
 // The functions marked 'worklet' also run on the UI thread, in gestures and animated styles.
 
-const MIN_ADJUST_STEP_MS = 100
+/** The resolution of the times that the screens show. */
+const RESOLUTION_MS = 100
 /** About how many screen reader swipes cross a whole track. */
 const ADJUST_STEP_COUNT = 50
 
@@ -27,14 +28,17 @@ export function getTrackX(track: Track, timeMs: number): number {
   return (track.width * timeMs) / track.durationMs
 }
 
-/** Whole milliseconds. An `x` outside the track gives the nearer end. */
+/** Rounded to `RESOLUTION_MS`, except that the end of the track gives exactly `durationMs`. */
 export function getTrackTimeMs(track: Track, x: number): number {
   'worklet'
-  return track.width > 0 ? Math.round(clamp(x / track.width, 0, 1) * track.durationMs) : 0
+  if (x <= 0) return 0
+  if (x >= track.width) return track.durationMs
+  const timeMs = (x / track.width) * track.durationMs
+  return Math.min(track.durationMs, Math.round(timeMs / RESOLUTION_MS) * RESOLUTION_MS)
 }
 
 /** The change of one screen reader swipe, in whole tenths of a second. */
 export function getAdjustStepMs({ durationMs }: Track): number {
-  const tenthCount = Math.round(durationMs / ADJUST_STEP_COUNT / MIN_ADJUST_STEP_MS)
-  return Math.max(1, tenthCount) * MIN_ADJUST_STEP_MS
+  const tenthCount = Math.round(durationMs / ADJUST_STEP_COUNT / RESOLUTION_MS)
+  return Math.max(1, tenthCount) * RESOLUTION_MS
 }

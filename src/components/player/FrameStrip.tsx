@@ -10,12 +10,12 @@ interface FrameStripProps {
   size: Size
 }
 
-/** A row of cropped frames of equal width. */
+/** A row of cropped frames of equal width. It slightly exceeds `size.width`, so the parent clips it. */
 export function FrameStrip({ uris, rotation, size }: FrameStripProps): ReactElement {
-  const cellSize = { width: size.width / uris.length, height: size.height }
+  const cellSize = { width: Math.ceil(size.width / uris.length), height: size.height }
 
   return (
-    <View className="flex-row">
+    <View className="flex-row gap-px">
       {uris.map((uri, index) => (
         <Thumbnail key={index} uri={uri} rotation={rotation} size={cellSize} className="rounded-none" />
       ))}

@@ -60,7 +60,7 @@ export function PlaybackRow({ playback, variant }: PlaybackRowProps): ReactEleme
   const hasFailed = useStoreState(playback, (state) => state.hasFailed)
 
   return (
-    <View className="h-[60px] items-center justify-center">
+    <View className="h-14 items-center justify-center">
       <Clock playback={playback} />
       <IconButton
         isRepeatable

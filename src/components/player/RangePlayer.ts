@@ -73,11 +73,12 @@ export class RangePlayer extends BaseStore<PlaybackState> implements Playback {
     this.play()
   }
 
-  seek(positionMs: number): void {
+  /** A new `range` is applied in the same state update as the position. */
+  seek(positionMs: number, range = this.state.range): void {
     this.recordCommand()
-    this.setState({ positionMs })
+    this.setState({ positionMs, range })
     // A frame that starts at `endMs` is the first one after the range.
-    const frameMs = positionMs === this.state.range.endMs ? positionMs - 1 : positionMs
+    const frameMs = positionMs === range.endMs ? positionMs - 1 : positionMs
     this.videoPlayer.currentTime = frameMs / 1000
   }
 

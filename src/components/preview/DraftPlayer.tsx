@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { getClipLabel, type Draft } from '../../draft/model'
 import { useStoreState } from '../../hooks/useStoreState'
-import { describeClipSound } from '../../join/previewSound'
+import { describeClipAudio } from '../../join/previewLabels'
 import { createJoinRequest } from '../../join/request'
 import type { Size } from '../../lib/geometry'
 import { PlaybackRow } from '../player/PlaybackRow'
@@ -38,7 +38,7 @@ export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): 
       {hasMusicFailed && (
         <Notice
           tone="warning"
-          message="The soundtrack couldn’t be played, so this preview leaves it out."
+          message="Can’t play the soundtrack."
           action={{ label: 'Try again', onPress: onRetry }}
           className="mb-3"
         />
@@ -49,7 +49,7 @@ export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): 
         <PreviewStage playback={playback} outputFrame={outputFrame} />
       )}
       {music && !hasMusicFailed && <PreviewMusic playback={playback} music={music} />}
-      <View className="py-1">
+      <View className="py-2">
         <PlaybackRow playback={playback} variant="main" />
       </View>
       <View className="rounded-control border border-line bg-card">
@@ -59,7 +59,7 @@ export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): 
             {getClipLabel(clip)} of {draft.clips.length}
           </Text>
           <Text variant="caption" numberOfLines={1} className="flex-1 text-right">
-            {describeClipSound(draft, clip)}
+            {describeClipAudio(draft, clip)}
           </Text>
         </View>
       </View>

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react'
 import { useStores } from '../../context/StoresContext'
-import { getClipLabel, type Draft, type SourceProblems } from '../../draft/model'
-import { describeSourceProblem } from '../../draft/rules'
 import { useStoreState } from '../../hooks/useStoreState'
 import { getDraftFrame, getFrameShape } from '../../join/frame'
+import { describeUnplayableClip } from '../../join/previewLabels'
 import { createJoinRequest } from '../../join/request'
 import { formatCount } from '../../lib/text'
 import { goBack } from '../navigation/goBack'
@@ -12,18 +11,10 @@ import { UnavailableScreen } from '../player/UnavailableScreen'
 import { Screen } from '../ui/Screen'
 import { DraftPlayer } from './DraftPlayer'
 
-function describeFirstProblem({ clips }: Draft, problems: SourceProblems): string | null {
-  for (const clip of clips) {
-    const problem = problems[clip.sourceUri]
-    if (problem) return describeSourceProblem(getClipLabel(clip), problem)
-  }
-  return null
-}
-
 export function PreviewScreen(): ReactElement {
   const stores = useStores()
   const draft = useStoreState(stores.draft, (state) => state.draft)
-  const problem = useStoreState(stores.draft, (state) => describeFirstProblem(state.draft, state.problems))
+  const problem = useStoreState(stores.draft, (state) => describeUnplayableClip(state.draft, state.problems))
   const [retryCount, setRetryCount] = useState(0)
   const outputFrame = getDraftFrame(draft)
 

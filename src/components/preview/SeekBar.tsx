@@ -6,14 +6,14 @@ import { useStoreState } from '../../hooks/useStoreState'
 import { getSourcePosition } from '../../join/previewTimeline'
 import { formatTimecode } from '../../lib/time'
 import { getTrackTimeMs } from '../../lib/track'
-import { createHorizontalPan } from '../player/createHorizontalPan'
+import { createTrackPan, createTrackTap } from '../player/trackGestures'
 import { Playhead } from '../player/Playhead'
 import { useLayoutSize } from '../player/useLayoutSize'
 import { ClipSegment } from './ClipSegment'
 import type { DraftPlayback } from './DraftPlayback'
 
 /** In points. With the page margin, it keeps the track outside the area of the system's back gesture. */
-const TRACK_INSET = 12
+export const TRACK_INSET = 12
 
 interface SeekBarProps {
   playback: DraftPlayback
@@ -27,7 +27,7 @@ export function SeekBar({ playback, clips }: SeekBarProps): ReactElement {
   const currentClipIndex = useStoreState(playback, (state) => state.currentSlot.clipIndex)
   const track = { width, durationMs }
 
-  function seekToTouch({ x }: { x: number }): void {
+  function seekToTouch(x: number): void {
     playback.seek(getTrackTimeMs(track, x - TRACK_INSET))
   }
 
@@ -36,13 +36,13 @@ export function SeekBar({ playback, clips }: SeekBarProps): ReactElement {
     return `${formatTimecode(outputMs)}, ${getClipLabel(clips[clipIndex])}`
   }
 
-  const pan = createHorizontalPan()
+  const pan = createTrackPan()
     .withTestId('seek-pan')
     .runOnJS(true)
     .onStart(() => playback.beginScrub())
-    .onUpdate(seekToTouch)
+    .onUpdate(({ x }) => seekToTouch(x))
     .onEnd(() => playback.endScrub())
-  const tap = Gesture.Tap().withTestId('seek-tap').runOnJS(true).onStart(seekToTouch)
+  const tap = createTrackTap(seekToTouch).withTestId('seek-tap')
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>

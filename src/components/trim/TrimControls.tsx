@@ -34,9 +34,10 @@ export function TrimControls({ clip, form, onFormChange, onOptionsChange, onRetr
   useEffect(() => player.setMuted(clip.isMuted), [player, clip.isMuted])
 
   function previewTrim(trim: Trim, edge: TrimEdge): void {
+    // "Start here" does not interrupt playback, so that "End here" can follow in the same pass.
+    if (edge === 'startMs' && trim.startMs === player.getState().positionMs) return player.setRange(trim)
     player.pause()
-    player.setRange(trim)
-    player.seek(trim[edge])
+    player.seek(trim[edge], trim)
   }
 
   function changeTrim(trim: Trim, edge: TrimEdge): void {
@@ -54,11 +55,11 @@ export function TrimControls({ clip, form, onFormChange, onOptionsChange, onRetr
     <>
       <TrimVideo clip={clip} player={player} onRetry={onRetry} />
       <PlaybackRow playback={player} variant="secondary" />
-      <View className="gap-2">
+      <View className="overflow-hidden rounded-control border border-line bg-card">
         <TrimSlider clip={clip} trim={form.trim} player={player} onPreview={previewTrim} onChange={changeTrim} />
         <TrimTools clip={clip} player={player} onTrimChange={changeTrim} onOptionsChange={onOptionsChange} />
       </View>
-      <View className="flex-row flex-wrap gap-x-3 pt-4">
+      <View className="flex-row flex-wrap gap-x-3 pt-3">
         {EDGES.map((edge) => (
           <TimeField
             key={edge}

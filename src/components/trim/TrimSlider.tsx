@@ -63,22 +63,20 @@ export function TrimSlider({ clip, trim, player, onPreview, onChange }: TrimSlid
   const handleProps = { track, trim, sharedTrim, pressedEdge, onChange }
 
   return (
-    <View className="rounded-control border border-line bg-card">
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} className="pb-3.5 pt-[18px]" style={{ paddingHorizontal: TRACK_INSET }}>
-          <View testID="trim-track" onLayout={handleLayout}>
-            <View className="pointer-events-none overflow-hidden">
-              <Filmstrip clip={clip} playback={player} width={width} />
-              <Animated.View style={[styles.shade, startShadeStyle]} />
-              <Animated.View style={[styles.shade, endShadeStyle]} />
-            </View>
-            <Animated.View style={[styles.outline, outlineStyle]} />
-            <TrimHandle edge="startMs" {...handleProps} />
-            <TrimHandle edge="endMs" {...handleProps} />
-            <Playhead playback={player} track={track} />
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="pb-3.5 pt-[18px]" style={{ paddingHorizontal: TRACK_INSET }}>
+        <View testID="trim-track" onLayout={handleLayout}>
+          <View className="pointer-events-none overflow-hidden">
+            <Filmstrip clip={clip} playback={player} width={width} />
+            <Animated.View style={[styles.shade, startShadeStyle]} />
+            <Animated.View style={[styles.shade, endShadeStyle]} />
           </View>
+          <Animated.View style={[styles.outline, outlineStyle]} />
+          <TrimHandle edge="startMs" {...handleProps} />
+          <TrimHandle edge="endMs" {...handleProps} />
+          <Playhead playback={player} track={track} />
         </View>
-      </GestureDetector>
-    </View>
+      </View>
+    </GestureDetector>
   )
 }

@@ -35,15 +35,17 @@ export function TrimTools({ clip, player, onTrimChange, onOptionsChange }: TrimT
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row border-t border-line">
       <ToolButton
-        icon="corner-down-right"
+        icon="arrow-right"
+        barSide="left"
         label="Start here"
         isDisabled={!canMarkStart}
         onPress={() => markPlayhead('startMs')}
       />
       <ToolButton
-        icon="corner-down-left"
+        icon="arrow-right"
+        barSide="right"
         label="End here"
         isDisabled={!canMarkEnd}
         onPress={() => markPlayhead('endMs')}

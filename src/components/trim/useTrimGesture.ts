@@ -12,7 +12,7 @@ import {
   type TrimEdge
 } from '../../draft/trimEdits'
 import { getTrackTimeMs, getTrackX, type Track } from '../../lib/track'
-import { createHorizontalPan } from '../player/createHorizontalPan'
+import { createTrackPan, createTrackTap } from '../player/trackGestures'
 import type { Playback } from '../player/playback'
 
 /**
@@ -56,6 +56,12 @@ export function useTrimGesture({
     player.seek(timeMs)
   }
 
+  function handleTap(x: number): void {
+    const { range } = player.getState()
+    const edge = findHandle(track, range, x - TRACK_INSET)
+    seekPlayhead(edge ? range[edge] : getTrackTimeMs(track, x - TRACK_INSET))
+  }
+
   function beginDrag(edge: TrimEdge | null): void {
     if (edge) system.playHaptic('lift')
     player.beginScrub()
@@ -74,7 +80,7 @@ export function useTrimGesture({
     player.endScrub()
   }
 
-  const pan = createHorizontalPan()
+  const pan = createTrackPan()
     .withTestId('trim-pan')
     .onBegin(({ x }) => {
       'worklet'
@@ -106,14 +112,7 @@ export function useTrimGesture({
       pressedEdge.set(null)
     })
 
-  const tap = Gesture.Tap()
-    .withTestId('trim-tap')
-    .runOnJS(true)
-    .onStart(({ x }) => {
-      const { range } = player.getState()
-      const edge = findHandle(track, range, x - TRACK_INSET)
-      seekPlayhead(edge ? range[edge] : getTrackTimeMs(track, x - TRACK_INSET))
-    })
+  const tap = createTrackTap(handleTap).withTestId('trim-tap')
 
   return { gesture: Gesture.Race(pan, tap), pressedEdge }
 }
