@@ -15,7 +15,9 @@ import { createFrameTimeMapper } from './video/frameTime'
 /** Phones apply the pixel aspect ratio to the width. Mediabunny enlarges either edge. */
 async function getDisplaySize(track: InputVideoTrack): Promise<Size> {
   const { num, den } = await track.getPixelAspectRatio()
-  const width = Math.round(((await track.getCodedWidth()) * num) / den)
+  const codedWidth = await track.getCodedWidth()
+  // The ratio comes from a rounded size, so the closest even width is the likeliest.
+  const width = num === den ? codedWidth : 2 * Math.round((codedWidth * num) / den / 2)
   return rotateSize({ width, height: await track.getCodedHeight() }, await track.getRotation())
 }
 

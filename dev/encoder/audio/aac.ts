@@ -16,7 +16,10 @@ import { CHANNEL_COUNT, concatSamples, createSilence, sliceSamples } from './ste
 // transform windows there as its neighbor, and their packets overlap-add without a click.
 
 const SAMPLES_PER_PACKET = 1024
-const CHUNK_PACKET_COUNT = 256
+/** Starting an encoder costs about as much as encoding this many packets. */
+const MIN_CHUNK_PACKET_COUNT = 128
+/** Bounds the PCM in memory to about 5 MB for each encoder. */
+const MAX_CHUNK_PACKET_COUNT = 640
 const OVERLAP_PACKET_COUNT = 4
 /** A decoder needs the packet before the first sample. An edit list hides it. */
 const PRIMING_PACKET_COUNT = 1
@@ -31,6 +34,12 @@ export interface AacPacket {
 /** The packets that `encodeAac` yields. */
 export function countAacPackets({ sampleCount }: AudioPlan): number {
   return PRIMING_PACKET_COUNT + Math.ceil(sampleCount / SAMPLES_PER_PACKET)
+}
+
+/** The size that gives each encoder the same number of chunks, and as few as possible. */
+function getChunkPacketCount(packetCount: number, encoderCount: number): number {
+  const roundCount = Math.ceil(packetCount / (encoderCount * MAX_CHUNK_PACKET_COUNT))
+  return Math.max(MIN_CHUNK_PACKET_COUNT, Math.ceil(packetCount / (encoderCount * roundCount)))
 }
 
 /** `pcm` holds the output samples in [startIndex, endIndex) and the overlap on both sides. */
@@ -71,10 +80,10 @@ async function encodeChunk(
 
 /** Yields the packets of the output audio of `plan`, in order. */
 export async function* encodeAac(plan: AudioPlan): AsyncGenerator<AacPacket> {
-  const chunkLength = CHUNK_PACKET_COUNT * SAMPLES_PER_PACKET
   const overlapLength = OVERLAP_PACKET_COUNT * SAMPLES_PER_PACKET
   const primingLength = PRIMING_PACKET_COUNT * SAMPLES_PER_PACKET
   const encoderCount = Math.min(MAX_ENCODER_COUNT, navigator.hardwareConcurrency)
+  const chunkLength = getChunkPacketCount(countAacPackets(plan), encoderCount) * SAMPLES_PER_PACKET
   const readPcm = createMixer(plan)
   const pendingChunks: Promise<AacPacket[]>[] = []
 

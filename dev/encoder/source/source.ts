@@ -1,8 +1,6 @@
 import { MP3 } from 'mediabunny'
 import type { Input, InputAudioTrack, InputTrack, InputVideoTrack } from 'mediabunny'
-import { toBytes, toHex } from '../../../modules/joiner/src/copy/bytes'
 import { toJoinError } from '../../../modules/joiner/src/errors'
-import { listChildBoxes } from '../../../modules/joiner/src/media/boxes'
 import { openInput } from '../../../modules/joiner/src/media/input'
 import type { MediaInput } from '../../../modules/joiner/src/media/input'
 import {
@@ -10,17 +8,14 @@ import {
   findTrackBoxes,
   readMovieBoxes
 } from '../../../modules/joiner/src/media/trackBoxes'
-import type { TrackBoxes } from '../../../modules/joiner/src/media/trackBoxes'
 import { secondsToUs } from '../../../modules/joiner/src/units'
 import type { RandomAccessReader } from '../../../src/services/files'
 import { JoinError } from '../../../src/services/joiner'
 import { readFile } from '../../files/opfs'
+import { canDecodeCorrectly } from './decodability'
 import { getEditSpans } from './editSpans'
 import type { EditSpan } from './editSpans'
 import { readMp3PaddingSampleCount } from './mp3Padding'
-
-/** The fields of a video sample description that precede its child boxes. */
-const VISUAL_SAMPLE_ENTRY_BYTES = 78
 
 /** A track on the presentation timeline, whose zero is where the file's earliest track starts. */
 export interface SourceTrack<Track extends InputTrack> {
@@ -64,14 +59,6 @@ async function findAudioTrack(input: Input): Promise<InputAudioTrack | null> {
   return tracks[0] ?? null
 }
 
-/** Mediabunny decodes every packet with one configuration, which would garble the other packets. */
-function hasSeveralAvcConfigurations(boxes: TrackBoxes | null): boolean {
-  const configurations = (boxes?.sampleDescriptions ?? [])
-    .flatMap((description) => listChildBoxes(description, VISUAL_SAMPLE_ENTRY_BYTES))
-    .filter((box) => box.type === 'avcC')
-  return new Set(configurations.map((box) => toHex(toBytes(box.body)))).size > 1
-}
-
 async function readPaddingUs(media: MediaInput, track: InputTrack): Promise<number> {
   if (!track.isAudioTrack() || (await media.input.getFormat()) !== MP3) return 0
   // A file that was cut or extended no longer ends where its header says.
@@ -96,7 +83,7 @@ export async function openSource(uri: string): Promise<Source> {
       startUs: span.startUs - originUs,
       endUs: span.endUs - originUs
     }))
-    const isDecodable = (await track.canDecode()) && !hasSeveralAvcConfigurations(boxes)
+    const isDecodable = await canDecodeCorrectly(track, boxes)
     return { track, spans, endUs: endUs - originUs, isDecodable }
   }
 

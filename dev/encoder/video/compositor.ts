@@ -50,8 +50,11 @@ export function createCompositor(
   const targetPlanes = getRectPlanes(data, frameSize, rect)
   const readPlanes = createPlaneReader()
   const context = createCanvasContext(rect)
+  // The encoder takes the output size from the first frame that it gets.
+  let canEncoderScale = segment.firstFrameIndex > 0
 
-  function matchesOutput(sample: VideoSample, encoding: YuvEncoding): boolean {
+  /** Whether `sample` needs at most scaling to the whole frame, which the encoder does faster. */
+  function isEncodable(sample: VideoSample, encoding: YuvEncoding): boolean {
     return (
       (sample.format === 'I420' || sample.format === 'NV12') &&
       isOutputEncoding(encoding) &&
@@ -60,7 +63,7 @@ export function createCompositor(
       sample.colorSpace.transfer === OUTPUT_COLOR_SPACE.transfer &&
       !sample.flip &&
       combineRotations(sample, segment.rotation) === 0 &&
-      isSameSize(sample.visibleRect, frameSize) &&
+      (canEncoderScale || isSameSize(sample.visibleRect, frameSize)) &&
       isSameSize(rect, frameSize)
     )
   }
@@ -85,9 +88,10 @@ export function createCompositor(
 
   return async (sample) => {
     const encoding = getYuvEncoding(sample, isTagged)
-    if (encoding && matchesOutput(sample, encoding)) return sample.toVideoFrame()
+    if (encoding && isEncodable(sample, encoding)) return sample.toVideoFrame()
     if (encoding) await drawYuv(sample, encoding)
     else drawThroughCanvas(sample)
+    canEncoderScale = true
     return new VideoFrame(data, {
       format: 'I420',
       codedWidth: frameSize.width,

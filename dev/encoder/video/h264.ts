@@ -29,6 +29,7 @@ export function createH264Source({
     fullCodecString: getCodecString(format),
     quality: new Quality({ bitrate: format.bitrate }),
     keyFrameInterval: keyframeIntervalSeconds,
+    sizeChangeBehavior: 'passThrough',
     // A hardware encoder may emit B-frames, which the plan forbids.
     hardwareAcceleration: 'prefer-software'
   })

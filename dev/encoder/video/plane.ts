@@ -1,3 +1,4 @@
+import { isSameSize } from '../../../modules/joiner/src/plan/videoPlan'
 import type { Rotation, Size } from '../../../src/lib/geometry'
 
 /** A view of 8-bit values. Pixel (x, y) is `data[offset + x * columnStride + y * rowStride]`. */
@@ -16,7 +17,8 @@ interface AxisTaps {
   weights: Int32Array
 }
 
-const WEIGHT_ONE = 256
+/** Weights are fixed-point numbers with 8 fraction bits. */
+const WEIGHT_ONE = 1 << 8
 
 function createPlane({ width, height }: Size): Plane {
   const data = new Uint8ClampedArray(width * height)
@@ -56,41 +58,73 @@ function computeTaps(sourceLength: number, stride: number, targetLength: number)
   return { firstOffsets, secondOffsets, weights }
 }
 
+/** Fills `row` with one source row at the target's width, multiplied by `WEIGHT_ONE`. */
+function interpolateRow(
+  data: Uint8ClampedArray,
+  offset: number,
+  columns: AxisTaps,
+  row: Int32Array
+): void {
+  const { firstOffsets, secondOffsets, weights } = columns
+  for (let x = 0; x < row.length; x++) {
+    const left = data[offset + firstOffsets[x]]
+    row[x] = (left << 8) + (data[offset + secondOffsets[x]] - left) * weights[x]
+  }
+}
+
+function blendRows(
+  top: Int32Array,
+  bottom: Int32Array,
+  weight: number,
+  target: Plane,
+  y: number
+): void {
+  const { data, columnStride } = target
+  const offset = target.offset + y * target.rowStride
+  for (let x = 0; x < top.length; x++) {
+    data[offset + x * columnStride] = ((top[x] << 8) + (bottom[x] - top[x]) * weight + 0x8000) >> 16
+  }
+}
+
 function interpolateBilinear(source: Plane, target: Plane): void {
-  const { data } = source
-  const { data: targetData, width, columnStride } = target
   const rows = computeTaps(source.height, source.rowStride, target.height)
-  const { firstOffsets, secondOffsets, weights } = computeTaps(
-    source.width,
-    source.columnStride,
-    width
-  )
+  const columns = computeTaps(source.width, source.columnStride, target.width)
+  // Neighboring target rows share source rows, so the last two are kept.
+  let top = { offset: NaN, values: new Int32Array(target.width) }
+  let bottom = { offset: NaN, values: new Int32Array(target.width) }
+  function loadRow(row: typeof top, offset: number): Int32Array {
+    if (row.offset !== offset)
+      interpolateRow(source.data, source.offset + offset, columns, row.values)
+    row.offset = offset
+    return row.values
+  }
+
   for (let y = 0; y < target.height; y++) {
-    const topRow = source.offset + rows.firstOffsets[y]
-    const bottomRow = source.offset + rows.secondOffsets[y]
-    const bottomWeight = rows.weights[y]
+    if (bottom.offset === rows.firstOffsets[y]) [top, bottom] = [bottom, top]
+    const topValues = loadRow(top, rows.firstOffsets[y])
+    blendRows(topValues, loadRow(bottom, rows.secondOffsets[y]), rows.weights[y], target, y)
+  }
+}
+
+function copyPlane(source: Plane, target: Plane): void {
+  const { data: sourceData, columnStride: sourceStride } = source
+  const { data: targetData, columnStride: targetStride, width } = target
+  for (let y = 0; y < target.height; y++) {
+    const sourceRow = source.offset + y * source.rowStride
     const targetRow = target.offset + y * target.rowStride
     for (let x = 0; x < width; x++) {
-      const left = firstOffsets[x]
-      const right = secondOffsets[x]
-      const top = blend(data[topRow + left], data[topRow + right], weights[x])
-      const bottom = blend(data[bottomRow + left], data[bottomRow + right], weights[x])
-      targetData[targetRow + x * columnStride] = (blend(top, bottom, bottomWeight) + 0x8000) >> 16
+      targetData[targetRow + x * targetStride] = sourceData[sourceRow + x * sourceStride]
     }
   }
 }
 
-/** The weighted mean in fixed point: the result has 8 more fraction bits than the inputs. */
-function blend(first: number, second: number, secondWeight: number): number {
-  return (first << 8) + (second - first) * secondWeight
-}
-
 /** Scales `source` to fill `target`. */
 export function scalePlane(source: Plane, target: Plane): void {
+  if (isSameSize(source, target)) return copyPlane(source, target)
   // Bilinear interpolation skips pixels beyond a ratio of 2, so larger ratios are halved first.
   const width = Math.max(target.width, Math.ceil(source.width / 2))
   const height = Math.max(target.height, Math.ceil(source.height / 2))
-  if (width === target.width && height === target.height) return interpolateBilinear(source, target)
+  if (isSameSize({ width, height }, target)) return interpolateBilinear(source, target)
   const halved = createPlane({ width, height })
   interpolateBilinear(source, halved)
   scalePlane(halved, target)
