@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
+import { ignoreRejection } from '../../lib/promises'
 import type { KeyValueService } from '../keyValue'
 import { mapDiskFullError } from './diskSpace'
 
@@ -18,7 +19,7 @@ async function writeValueAtomically(key: string, value: string | null): Promise<
   try {
     await writeValue(key, value)
   } catch (error) {
-    await writeValue(key, previousValue).catch(() => {})
+    await ignoreRejection(writeValue(key, previousValue))
     throw error
   }
 }

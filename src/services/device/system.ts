@@ -6,16 +6,12 @@ import { shareAsync } from 'expo-sharing'
 import * as StoreReview from 'expo-store-review'
 import { AppState, Platform } from 'react-native'
 
+import { ignoreRejection } from '../../lib/promises'
 import type { SystemService } from '../system'
 import { playHaptic } from './haptics'
 
 const ANDROID_11_API_LEVEL = 30
 const KEEP_AWAKE_TAG = 'reelknit'
-
-/** Haptics and keep-awake are best effort: no caller can act on their failure. */
-function ignoreRejection(promise: Promise<void>): void {
-  promise.catch(() => {})
-}
 
 async function requestAddOnlyAccess(): Promise<boolean> {
   // Android 11 and later add media without a permission, though 11 and 12 would still prompt.
@@ -51,11 +47,11 @@ export const deviceSystem: SystemService = {
   },
 
   setKeepAwake: (isEnabled) =>
-    ignoreRejection(
+    void ignoreRejection(
       isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG)
     ),
 
-  playHaptic: (kind) => ignoreRejection(playHaptic(kind)),
+  playHaptic: (kind) => void ignoreRejection(playHaptic(kind)),
 
   addForegroundListener(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
