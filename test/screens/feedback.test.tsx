@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { relaunchApp } from './support/create'
 import { doubleTapButton, pressDialogButton, typeText } from './support/joinedVideos'
 import { pressButton, renderApp } from './support/renderApp'
 
@@ -8,11 +9,6 @@ async function renderFeedback(message = MESSAGE) {
   const app = await renderApp({ initialUrl: '/feedback' })
   await typeText('Message', message)
   return app
-}
-
-async function restartApp({ services, unmount }) {
-  unmount()
-  await renderApp({ services, initialUrl: '/feedback' })
 }
 
 const getMailBody = ({ system }) => new URL(system.calls.openedUrls[0]).searchParams.get('body')
@@ -108,7 +104,7 @@ describe('the typed text', () => {
     const app = await renderFeedback('Half a ')
     await typeText('Contact (optional)', 'sam@')
 
-    await restartApp(app)
+    await relaunchApp(app, '/feedback')
 
     expect(screen.getByLabelText('Message')).toHaveProp('value', 'Half a ')
     expect(screen.getByLabelText('Contact (optional)')).toHaveDisplayValue('sam@')
@@ -119,7 +115,7 @@ describe('the typed text', () => {
     await pressButton('Clear')
     await pressDialogButton('Clear')
 
-    await restartApp(app)
+    await relaunchApp(app, '/feedback')
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
   })
