@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Rotation, Size } from '../../lib/geometry'
 import { Thumbnail } from '../ui/Thumbnail'
@@ -10,14 +10,22 @@ interface FrameStripProps {
   size: Size
 }
 
+const Frame = memo(function Frame({
+  uri,
+  rotation,
+  ...size
+}: Size & { uri: string | null; rotation: Rotation }): ReactElement {
+  return <Thumbnail uri={uri} rotation={rotation} size={size} className="rounded-none" />
+})
+
 /** A row of cropped frames of equal width. It slightly exceeds `size.width`, so the parent clips it. */
 export function FrameStrip({ uris, rotation, size }: FrameStripProps): ReactElement {
-  const cellSize = { width: Math.ceil(size.width / uris.length), height: size.height }
+  const cellWidth = Math.ceil(size.width / uris.length)
 
   return (
     <View className="flex-row gap-px">
       {uris.map((uri, index) => (
-        <Thumbnail key={index} uri={uri} rotation={rotation} size={cellSize} className="rounded-none" />
+        <Frame key={index} uri={uri} rotation={rotation} width={cellWidth} height={size.height} />
       ))}
     </View>
   )

@@ -3,13 +3,12 @@ import { View } from 'react-native'
 import { useServices } from '../../context/ServicesContext'
 import { getClipLabel, type Draft } from '../../draft/model'
 import { useStoreState } from '../../hooks/useStoreState'
-import { describeClipAudio } from '../../join/previewLabels'
 import { createJoinRequest } from '../../join/request'
 import type { Size } from '../../lib/geometry'
 import { PlaybackRow } from '../player/PlaybackRow'
 import { PlayerFailure } from '../player/PlayerFailure'
 import { Notice } from '../ui/Notice'
-import { Text } from '../ui/Text'
+import { ClipCaption } from './ClipCaption'
 import { DraftPlayback } from './DraftPlayback'
 import { PreviewMusic } from './PreviewMusic'
 import { PreviewStage } from './PreviewStage'
@@ -22,11 +21,13 @@ interface DraftPlayerProps {
   onRetry: () => void
 }
 
+/** Only small components subscribe to the current clip, because their render delays each cut. */
 export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): ReactElement {
   const { joiner } = useServices()
   const [playback] = useState(() => new DraftPlayback(createJoinRequest(draft)))
-  const clip = draft.clips[useStoreState(playback, (state) => state.currentSlot.clipIndex)]
-  const hasFailed = useStoreState(playback, (state) => state.hasFailed)
+  const failedClip = useStoreState(playback, (state) =>
+    state.hasFailed ? draft.clips[state.currentSlot.clipIndex] : null
+  )
   const hasMusicFailed = useStoreState(playback, (state) => state.hasMusicFailed)
   const { music } = playback.request
 
@@ -43,8 +44,8 @@ export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): 
           className="mb-3"
         />
       )}
-      {hasFailed ? (
-        <PlayerFailure clipLabel={getClipLabel(clip)} onRetry={onRetry} />
+      {failedClip ? (
+        <PlayerFailure clipLabel={getClipLabel(failedClip)} onRetry={onRetry} />
       ) : (
         <PreviewStage playback={playback} outputFrame={outputFrame} />
       )}
@@ -54,14 +55,7 @@ export function DraftPlayer({ draft, outputFrame, onRetry }: DraftPlayerProps): 
       </View>
       <View className="rounded-control border border-line bg-card">
         <SeekBar playback={playback} clips={draft.clips} />
-        <View className="flex-row items-center gap-4 px-3.5 pb-3">
-          <Text variant="caption" color="primary" hasTabularDigits className="font-semibold">
-            {getClipLabel(clip)} of {draft.clips.length}
-          </Text>
-          <Text variant="caption" numberOfLines={1} className="flex-1 text-right">
-            {describeClipAudio(draft, clip)}
-          </Text>
-        </View>
+        <ClipCaption playback={playback} draft={draft} />
       </View>
     </>
   )

@@ -24,7 +24,6 @@ interface SeekBarProps {
 export function SeekBar({ playback, clips }: SeekBarProps): ReactElement {
   const [{ width }, handleLayout] = useLayoutSize()
   const durationMs = useStoreState(playback, (state) => state.range.endMs)
-  const currentClipIndex = useStoreState(playback, (state) => state.currentSlot.clipIndex)
   const track = { width, durationMs }
 
   function seekToTouch(x: number): void {
@@ -50,7 +49,7 @@ export function SeekBar({ playback, clips }: SeekBarProps): ReactElement {
         <View testID="seek-track" onLayout={handleLayout}>
           <View aria-hidden className="pointer-events-none flex-row">
             {clips.map((clip) => (
-              <ClipSegment key={clip.id} clip={clip} track={track} isCurrent={clip.order === currentClipIndex} />
+              <ClipSegment key={clip.id} clip={clip} track={track} playback={playback} />
             ))}
           </View>
           <Playhead playback={playback} track={track} formatValue={formatPosition} />

@@ -33,7 +33,6 @@ export function Filmstrip({ clip, playback, width }: FilmstripProps): ReactEleme
     }
   }, [services, sourceUri, durationMs, playback])
 
-  // The card's thumbnail fills each cell until its own frame is ready.
-  const uris = Array.from({ length: FILMSTRIP_FRAME_COUNT }, (_, index) => frameUris[index] ?? clip.thumbnailUri)
+  const uris = Array.from({ length: FILMSTRIP_FRAME_COUNT }, (_, index) => frameUris[index] ?? null)
   return <FrameStrip uris={uris} rotation={rotation} size={{ width, height: HEIGHT }} />
 }

@@ -67,7 +67,7 @@ export function TimeField({ edge, form, onTextChange, onTrimChange, onBlur }: Ti
 
   return (
     // The minimum height reserves a line for the error, so that the controls do not move.
-    <View className="min-h-[102px] grow" style={{ flexBasis: BUTTONS_WIDTH + TEXT_WIDTH * fontScale }}>
+    <View className="min-h-[106px] grow" style={{ flexBasis: BUTTONS_WIDTH + TEXT_WIDTH * fontScale }}>
       <TextField
         hasTabularDigits
         selectTextOnFocus
