@@ -86,3 +86,11 @@ export function generateDamagedPacketVideo(): string {
     bytes.fill(0, bytes.length - 10_000, bytes.length - 5000)
   )
 }
+
+/** A QuickTime file whose AAC track has no sample groups, as iPhone cameras write it. */
+export function generateImplicitPrimingVideo(): string {
+  return editFile(generateVideo({ container: 'mov' }), (bytes) => {
+    for (const type of ['sgpd', 'sbgp']) bytes.write('free', bytes.indexOf(type))
+    return bytes
+  })
+}
