@@ -29,6 +29,7 @@ export function DraggableRow({
 }: DraggableRowProps): ReactElement {
   const { drag, pendingMove, activeRowId, createDragGesture } = controller
   const isActive = activeRowId === row.id
+  const isOtherRowActive = activeRowId !== null && !isActive
   const gripGesture = createDragGesture(row).minDistance(0).withTestId(`grip-${row.id}`)
   const longPressGesture = createDragGesture(row)
     .activateAfterLongPress(LONG_PRESS_MS)
@@ -50,7 +51,9 @@ export function DraggableRow({
   }
 
   return (
-    <Animated.View style={[styles.row, isActive && styles.activeRow, positionStyle]}>
+    <Animated.View
+      style={[styles.row, isActive && styles.activeRow, isOtherRowActive && styles.disabledRow, positionStyle]}
+    >
       <GestureDetector gesture={longPressGesture} touchAction="pan-y">
         <View collapsable={false} className="pb-2" onLayout={handleLayout}>
           {children}
@@ -73,5 +76,7 @@ export function DraggableRow({
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', top: 0, left: 0, right: 0 },
-  activeRow: { zIndex: 1 }
+  activeRow: { zIndex: 1 },
+  // A second finger must not remove or open a clip during a drag.
+  disabledRow: { pointerEvents: 'none' }
 })

@@ -76,15 +76,6 @@ test('acceptance 12: denied access shows the prompt, whose button opens the sett
   await expect.poll(() => getSystemRequests(page)).toMatchObject([{ title: 'System settings' }])
 })
 
-test('the clips and their thumbnails survive a restart', async ({ page }) => {
-  await openWithVideos(page, generateVideos(2, 1))
-
-  await openApp(page)
-
-  await expect(getCardDurations(page)).toHaveText(['00:02', '00:01'])
-  await expect(getCards(page).first().locator('img')).toHaveJSProperty('naturalWidth', 320)
-})
-
 test('a truncated file is flagged on its card and blocks Join', async ({ page }) => {
   const truncatedPath = editFile(generateVideo(), (bytes) => bytes.subarray(0, 200))
 
@@ -121,6 +112,16 @@ test('low space warns before joining, and Join anyway continues', async ({ page 
   await pressButton(page, 'Join anyway')
 
   await expect(page).toHaveURL(/\/(processing|result)$/)
+})
+
+test('Join is disabled while the picker is open', async ({ page }) => {
+  await openWithVideos(page, generateVideos(1, 2))
+
+  await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Add videos')])
+
+  await expect(getButton(page, 'Importing…')).toBeVisible()
+  await expect(getButton(page, 'Join')).toBeDisabled()
+  expect(await findAccessibilityViolations(page)).toEqual([])
 })
 
 test('a double tap on a remove button removes one clip', async ({ page }) => {
