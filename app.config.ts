@@ -63,7 +63,7 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       ]
     },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       // The generated exp+reelknit scheme would be registered by release builds too.
       ['expo-dev-client', { addGeneratedScheme: false }],
       [
