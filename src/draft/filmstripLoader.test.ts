@@ -30,12 +30,12 @@ test('suspends idle work only while it loads', async () => {
   expect(joiner.calls.activeSuspensionCount).toBe(0)
 })
 
-test('requests no frame while paused, and the remaining ones afterwards', async () => {
+test('requests no further batch until it resumes', async () => {
   const { loader, joiner } = await createLoader()
   loader.setPaused(false)
   loader.setPaused(true)
   await flushPromises()
-  expect(joiner.calls.thumbnails).toHaveLength(1)
+  expect(joiner.calls.thumbnails).toHaveLength(3)
   loader.setPaused(false)
   await flushPromises()
   expect(joiner.calls.thumbnails).toHaveLength(FILMSTRIP_FRAME_COUNT)
@@ -67,7 +67,7 @@ test('deletes its files when disposed', async () => {
   expect(files.listAllFiles()).toEqual(['Documents/clip.mp4'])
 })
 
-test('deletes a frame that arrives after disposal', async () => {
+test('deletes frames that arrive after disposal', async () => {
   const { loader, files, onChange } = await createLoader()
   loader.setPaused(false)
   loader.dispose()

@@ -4,13 +4,16 @@ import type { DraftClip } from './model'
 
 export const FILMSTRIP_FRAME_COUNT = 6
 
+/** Concurrent requests. Each one occupies a decoder. */
+const BATCH_SIZE = 3
+
 /** In pixels. */
 const FRAME_MAX_EDGE = 256
 
 /** One URI per finished cell, from the left. Null for a frame that could not be decoded. */
 export type FrameUris = readonly (string | null)[]
 
-/** Creates evenly spaced thumbnails of a clip, one at a time, and owns their files. Starts paused. */
+/** Creates evenly spaced thumbnails of a clip in batches, and owns their files. Starts paused. */
 export class FilmstripLoader {
   private frameUris: FrameUris = []
   private isPaused = true
@@ -23,16 +26,16 @@ export class FilmstripLoader {
     private readonly onChange: (frameUris: FrameUris) => void
   ) {}
 
-  /** Pausing lets the current thumbnail finish and requests no further one. */
+  /** Pausing lets the current batch finish and requests no further one. */
   setPaused(isPaused: boolean): void {
     this.isPaused = isPaused
     if (!this.isLoading && this.shouldLoadFrame()) void this.loadFrames()
   }
 
-  /** Deletes every thumbnail, including one that is still being created. */
+  /** Deletes every thumbnail, including those that are still being created. */
   dispose(): void {
     this.isDisposed = true
-    this.frameUris.forEach((uri) => this.deleteFrame(uri))
+    this.deleteFrames(this.frameUris)
   }
 
   private shouldLoadFrame(): boolean {
@@ -43,16 +46,23 @@ export class FilmstripLoader {
     this.isLoading = true
     const resumeIdleWork = this.services.joiner.suspendIdleWork()
     while (this.shouldLoadFrame()) {
-      const uri = await this.createFrame(this.frameUris.length)
+      const uris = await this.createBatch(this.frameUris.length)
       if (this.isDisposed) {
-        this.deleteFrame(uri)
+        this.deleteFrames(uris)
       } else {
-        this.frameUris = [...this.frameUris, uri]
+        this.frameUris = [...this.frameUris, ...uris]
         this.onChange(this.frameUris)
       }
     }
     resumeIdleWork()
     this.isLoading = false
+  }
+
+  private createBatch(firstCellIndex: number): Promise<FrameUris> {
+    const length = Math.min(BATCH_SIZE, FILMSTRIP_FRAME_COUNT - firstCellIndex)
+    return Promise.all(
+      Array.from({ length }, (_, offset) => this.createFrame(firstCellIndex + offset))
+    )
   }
 
   /** Any frame within the cell is acceptable, so the joiner can usually decode a single keyframe. */
@@ -63,7 +73,9 @@ export class FilmstripLoader {
     return this.services.joiner.thumbnail(this.clip.sourceUri, centerMs, options).catch(() => null)
   }
 
-  private deleteFrame(uri: string | null): void {
-    if (uri) void ignoreRejection(this.services.files.delete(uri))
+  private deleteFrames(uris: FrameUris): void {
+    for (const uri of uris) {
+      if (uri) void ignoreRejection(this.services.files.delete(uri))
+    }
   }
 }
