@@ -68,7 +68,9 @@ export async function readFile(uri: string): Promise<File> {
 /** Streams `contents` into a new or truncated file. Rejects when the parent does not exist. */
 export async function writeFile(uri: string, contents: Blob): Promise<void> {
   const handle = await getFileHandle(uri, { create: true })
-  await contents.stream().pipeTo(await handle.createWritable())
+  const stream = await handle.createWritable()
+  await stream.write(contents)
+  await stream.close()
 }
 
 /** Compares the name, because an error loses its class when it crosses a worker boundary. */

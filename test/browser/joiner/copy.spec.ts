@@ -33,7 +33,7 @@ test('a prepared join concatenates one render per clip, whatever the sources', a
 }) => {
   const paths = [
     generateVideo(),
-    generateVideo({ codec: 'vp9', container: 'webm' }),
+    generateVideo({ codec: 'vp9', container: 'webm', width: 640, height: 360 }),
     generateVideo({ rotation: 90, outputArgs: ['-color_range', 'pc', '-colorspace', 'smpte170m'] }),
     generateVideo({ outputArgs: ['-pix_fmt', 'yuv420p10le'] })
   ]

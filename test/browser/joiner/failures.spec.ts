@@ -30,6 +30,12 @@ const REFUSED_VIDEOS: [string, () => string, string][] = [
   ],
   ['audio with cover art', generateCoverArtAudio, 'source_unreadable'],
   ['MPEG-4 Part 2 video', () => generateVideo({ codec: 'mpeg4' }), 'source_unsupported'],
+  [
+    'RGB H.264',
+    () =>
+      generateVideo({ outputArgs: '-c:v libx264rgb -pix_fmt rgb24 -colorspace rgb'.split(' ') }),
+    'source_unsupported'
+  ],
   ['ALAC audio', () => generateVideo({ outputArgs: ['-c:a', 'alac'] }), 'source_unsupported'],
   ['two H.264 configurations', generateTwoConfigurationVideo, 'source_unsupported']
 ]

@@ -20,6 +20,7 @@ export const TRAILER_FRAME_COUNT = 15
 
 export const test = base.extend<Fixtures, { harness: Harness }>({
   harness: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
     async ({}, provide) => {
       const harness = await startHarness()
       await provide(harness)

@@ -29,7 +29,7 @@ test('a write beyond the quota rejects with DiskFullError', async () => {
   expect(errorName).toBe('DiskFullError')
 })
 
-test('a render beyond the quota fails with no_space', async ({}, testInfo) => {
+test('a render beyond the quota fails with no_space', async () => {
   const path = generateVideo({
     durationSeconds: 5,
     tone: null,
@@ -38,7 +38,7 @@ test('a render beyond the quota fails with no_space', async ({}, testInfo) => {
   })
   const clips = Array(5).fill({ path, startMs: 100 })
 
-  expect(await harness.runJob({ clips }, testInfo.outputPath('output.mp4'))).toMatchObject({
+  expect(await harness.runJob({ clips }, test.info().outputPath('output.mp4'))).toMatchObject({
     errorCode: 'no_space'
   })
 })
