@@ -18,6 +18,7 @@ import {
   test
 } from './support'
 import { generateVideos, getCardDurations, openWithVideos } from './support/create'
+import { enterTrim } from './support/editing'
 import {
   getVideoRows,
   joinDraft,
@@ -61,9 +62,7 @@ async function waitForProgress(page: Page) {
 
 test('a trimmed join with music is watched, saved and found after a restart', async ({ page }) => {
   await openWithVideos(page, generateVideos(4, 2))
-  await pressButton(page, 'Trim Clip 1')
-  await page.getByRole('textbox', { name: 'Start' }).fill('00:01.0')
-  await page.getByRole('textbox', { name: 'End' }).fill('00:03.0')
+  await enterTrim(page, 1, '00:01.0', '00:03.0')
   await pressButton(page, 'Save')
   await pickMusic(page, 20)
 
