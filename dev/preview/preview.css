@@ -173,3 +173,9 @@ div:has(+ input[role='switch']) {
   background-color: var(--accent);
   background-position: right;
 }
+
+/* As on a phone, a covered screen keeps its layout: FlashList renders every row that measures 0. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
