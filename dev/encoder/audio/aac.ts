@@ -20,7 +20,10 @@ const SAMPLES_PER_PACKET = 1024
 const MIN_CHUNK_PACKET_COUNT = 128
 /** Bounds the PCM in memory to about 5 MB for each encoder. */
 const MAX_CHUNK_PACKET_COUNT = 640
-const OVERLAP_PACKET_COUNT = 4
+/** A new encoder is noisy until its rate control has settled. */
+const LEAD_IN_SAMPLE_COUNT = 32 * SAMPLES_PER_PACKET
+const FADE_IN_SAMPLE_COUNT = 8 * SAMPLES_PER_PACKET
+const LEAD_OUT_SAMPLE_COUNT = 4 * SAMPLES_PER_PACKET
 /** A decoder needs the packet before the first sample. An edit list hides it. */
 const PRIMING_PACKET_COUNT = 1
 const MAX_ENCODER_COUNT = 4
@@ -42,14 +45,22 @@ function getChunkPacketCount(packetCount: number, encoderCount: number): number 
   return Math.max(MIN_CHUNK_PACKET_COUNT, Math.ceil(packetCount / (encoderCount * roundCount)))
 }
 
-/** `pcm` holds the output samples in [startIndex, endIndex) and the overlap on both sides. */
+/** Fades the lead-in in, because an abrupt start makes the rate control settle much later. */
+function fadeIn(pcm: Float32Array): void {
+  const length = FADE_IN_SAMPLE_COUNT * CHANNEL_COUNT
+  for (let offset = 0; offset < length; offset++) {
+    pcm[offset] *= Math.floor(offset / CHANNEL_COUNT) / FADE_IN_SAMPLE_COUNT
+  }
+}
+
+/** `pcm` holds the output samples in [startIndex, endIndex), with the lead-in and lead-out. */
 async function encodeChunk(
   { sampleRate, bitrate }: AudioPlan,
   pcm: Float32Array,
   startIndex: number,
   endIndex: number
 ): Promise<AacPacket[]> {
-  const pcmIndex = startIndex - OVERLAP_PACKET_COUNT * SAMPLES_PER_PACKET
+  const pcmIndex = startIndex - LEAD_IN_SAMPLE_COUNT
   const packets: AacPacket[] = []
   let metadata: EncodedAudioChunkMetadata | undefined
   const source = new AudioSampleSource({
@@ -66,6 +77,7 @@ async function encodeChunk(
   const output = new Output({ format: new Mp4OutputFormat(), target: new NullTarget() })
   output.addAudioTrack(source)
   await output.start()
+  fadeIn(pcm)
   using sample = new AudioSample({
     data: pcm,
     format: 'f32',
@@ -80,7 +92,6 @@ async function encodeChunk(
 
 /** Yields the packets of the output audio of `plan`, in order. */
 export async function* encodeAac(plan: AudioPlan): AsyncGenerator<AacPacket> {
-  const overlapLength = OVERLAP_PACKET_COUNT * SAMPLES_PER_PACKET
   const primingLength = PRIMING_PACKET_COUNT * SAMPLES_PER_PACKET
   const encoderCount = Math.min(MAX_ENCODER_COUNT, navigator.hardwareConcurrency)
   const chunkLength = getChunkPacketCount(countAacPackets(plan), encoderCount) * SAMPLES_PER_PACKET
@@ -89,8 +100,8 @@ export async function* encodeAac(plan: AudioPlan): AsyncGenerator<AacPacket> {
 
   // The samples on both sides of the next chunk's start.
   let overlap = concatSamples(
-    createSilence(overlapLength + primingLength),
-    await readPcm(overlapLength - primingLength)
+    createSilence(LEAD_IN_SAMPLE_COUNT + primingLength),
+    await readPcm(LEAD_OUT_SAMPLE_COUNT - primingLength)
   )
   for (let start = -primingLength; start < plan.sampleCount; start += chunkLength) {
     const end = Math.min(start + chunkLength, plan.sampleCount)

@@ -39,7 +39,7 @@ test('the boundaries between separately encoded chunks do not click', async ({ r
     0
   )
 
-  expect(maxError).toBeLessThan(0.02)
+  expect(maxError).toBeLessThan(0.006)
 })
 
 test('a tone above the output band is removed, not aliased', async ({ renderClip }) => {
