@@ -50,8 +50,8 @@ export function createCompositor(
   const targetPlanes = getRectPlanes(data, frameSize, rect)
   const readPlanes = createPlaneReader()
   const context = createCanvasContext(rect)
-  // The encoder takes the output size from the first frame that it gets.
-  let canEncoderScale = segment.firstFrameIndex > 0
+  // The encoder takes the output's size and pixel aspect ratio from its first frame.
+  let isFirstFrame = segment.firstFrameIndex === 0
 
   /** Whether `sample` needs at most scaling to the whole frame, which the encoder does faster. */
   function isEncodable(sample: VideoSample, encoding: YuvEncoding): boolean {
@@ -63,7 +63,6 @@ export function createCompositor(
       sample.colorSpace.transfer === OUTPUT_COLOR_SPACE.transfer &&
       !sample.flip &&
       combineRotations(sample, segment.rotation) === 0 &&
-      (canEncoderScale || isSameSize(sample.visibleRect, frameSize)) &&
       isSameSize(rect, frameSize)
     )
   }
@@ -88,10 +87,10 @@ export function createCompositor(
 
   return async (sample) => {
     const encoding = getYuvEncoding(sample, isTagged)
-    if (encoding && isEncodable(sample, encoding)) return sample.toVideoFrame()
+    if (!isFirstFrame && encoding && isEncodable(sample, encoding)) return sample.toVideoFrame()
     if (encoding) await drawYuv(sample, encoding)
     else drawThroughCanvas(sample)
-    canEncoderScale = true
+    isFirstFrame = false
     return new VideoFrame(data, {
       format: 'I420',
       codedWidth: frameSize.width,

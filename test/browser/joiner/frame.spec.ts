@@ -27,6 +27,7 @@ const FRAME_SIZES: [string, VideoOptions, number, number][] = [
   ['made even', { width: 161, height: 121, codec: 'vp9' }, 160, 120],
   ['widened by wide pixels', { width: 240, videoFilter: 'setsar=4/3' }, 320, 180],
   ['narrowed by narrow pixels', { width: 360, videoFilter: 'setsar=8/9' }, 320, 180],
+  ['made even with almost square pixels', { videoFilter: 'setsar=r=321/320:max=1000' }, 322, 180],
   ['rotated by the display matrix', { rotation: 90 }, 180, 320],
   ["raised to the encoder's minimum", { width: 8, height: 6 }, 16, 16]
 ]
