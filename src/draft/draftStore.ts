@@ -3,93 +3,71 @@ import { BaseStore } from '../lib/store'
 import type { Services } from '../services'
 import type { PickedFile } from '../services/pickers'
 import { type DraftStorage, listClipUris } from '../storage/draftStorage'
+import { createInitialState, type DraftState } from './draftState'
 import * as edits from './edits'
-import {
-  countFreeSlots,
-  createDraft,
-  type Draft,
-  findClip,
-  isProbed,
-  type SourceProblems
-} from './model'
+import { ImportTracker } from './importTracker'
+import { countFreeSlots, createDraft, type Draft, findClip, type SourceProblems } from './model'
 import {
   createRemovalNotice,
   createSkippedNotice,
   describeAudioError,
   DRAFT_REBUILT_NOTICE,
-  type DraftNotice,
   PICKER_FAILED_NOTICE
 } from './notices'
 import { SourceImporter } from './sourceImporter'
 import { findSourceProblems } from './sourceProblems'
+import { waitWithTimeout } from './waitWithTimeout'
 
-export interface DraftState {
-  draft: Draft
-  /** False when the stored draft could not be read. Edits are ignored until `loadDraft` succeeds. */
-  isLoaded: boolean
-  /** True when the latest write failed. The next edit or `writeDraft` retries it. */
-  hasWriteFailed: boolean
-  problems: SourceProblems
-  /** Set from opening a picker until its files are in the draft. */
-  activeImport: 'videos' | 'audio' | null
-  isAccessDenied: boolean
-  notice: DraftNotice | null
-}
+/** How long launch waits for probes and for a pending selection. Both then continue behind Create. */
+const LAUNCH_TIMEOUT_MS = 500
 
 export class DraftStore extends BaseStore<DraftState> {
   private readonly importer: SourceImporter
+  private readonly importTracker: ImportTracker
 
   constructor(
     private readonly services: Services,
     private readonly storage: DraftStorage
   ) {
-    super({
-      draft: createDraft(services.system.createId(), services.system.getCurrentDate()),
-      isLoaded: false,
-      hasWriteFailed: false,
-      problems: {},
-      activeImport: null,
-      isAccessDenied: false,
-      notice: null
-    })
+    const { pickers, system } = services
+    super(createInitialState(createDraft(system.createId(), system.getCurrentDate())))
     this.importer = new SourceImporter(services, storage)
+    this.importTracker = new ImportTracker(pickers, (kind) => this.setState({ activeImport: kind }))
   }
 
-  /** Never rejects: a failure leaves `isLoaded` false. */
+  /** Call it whenever the app is mounted. Never rejects: a failure leaves `isLoaded` false. */
   async loadDraft(): Promise<void> {
-    if (this.state.isLoaded) return
-    await ignoreRejection(this.restoreDraft())
-    if (this.state.isLoaded) {
-      await this.importVideos(() => this.services.pickers.takePendingVideos())
-    }
+    if (!this.state.isLoaded) await ignoreRejection(this.restoreDraft())
+    if (!this.state.isLoaded) return
+    // A picker call from a destroyed Android activity never settles; its selection becomes pending.
+    this.importTracker.abandonSelection()
+    const pendingImport = this.importVideos(this.services.pickers.takePendingVideos())
+    await waitWithTimeout(Promise.all([this.checkSources(), pendingImport]), LAUNCH_TIMEOUT_MS)
   }
 
   /** Rechecks denied access, and imports a selection that arrived without a waiting caller. */
   async handleForeground(): Promise<void> {
     const { pickers } = this.services
-    if (this.state.isAccessDenied && (await pickers.hasVideoAccess())) {
+    if (this.state.isAccessDenied && (await pickers.hasVideoAccess().catch(() => false))) {
       this.setState({ isAccessDenied: false })
     }
     if (!this.canImport()) return
-    const pendingFiles = await pickers.takePendingVideos().catch(() => [])
-    if (pendingFiles.length > 0) await this.importVideos(async () => pendingFiles)
+    const selection = pickers.takePendingVideos()
+    const pendingFiles = await selection.catch(() => null)
+    // `importVideos` also reports a rejected selection and deletes its copies.
+    if (pendingFiles === null || pendingFiles.length > 0) await this.importVideos(selection)
   }
 
   async addVideos(): Promise<void> {
-    const { pickers } = this.services
     if (!this.canImport() || countFreeSlots(this.state.draft) === 0) return
-    await this.importVideos(async () => {
-      const isGranted = await pickers.requestVideoAccess()
-      this.setState({ isAccessDenied: !isGranted })
-      return isGranted ? pickers.pickVideos(countFreeSlots(this.state.draft)) : []
-    })
+    await this.importVideos(this.importTracker.waitForSelection(this.pickVideos()))
   }
 
   /** Resolves with the error message to show, or null. A failure keeps the previous soundtrack. */
   async pickAudioFile(): Promise<string | null> {
     if (!this.canImport()) return null
     try {
-      await this.runImport('audio', async () => {
+      await this.importTracker.runImport('audio', async () => {
         const pickedFile = await this.services.pickers.pickMp3()
         if (!pickedFile) return
         const audioFile = await this.importer.importAudio(pickedFile)
@@ -145,7 +123,7 @@ export class DraftStore extends BaseStore<DraftState> {
   }
 
   async checkSources(): Promise<void> {
-    this.setState({ problems: await findSourceProblems(this.services, this.state.draft) })
+    this.updateProblems(await findSourceProblems(this.services, this.state.draft))
   }
 
   /** Never rejects: a failure sets `hasWriteFailed`. */
@@ -165,11 +143,7 @@ export class DraftStore extends BaseStore<DraftState> {
     const storedDraft = await this.storage.loadDraft()
     const draft =
       storedDraft ?? edits.addClips(this.state.draft, await this.importer.recoverClips())
-    this.setState({
-      draft,
-      isLoaded: true,
-      problems: await findSourceProblems(this.services, draft)
-    })
+    this.setState({ draft, isLoaded: true })
     if (!storedDraft && draft.clips.length > 0)
       await this.applyEdit(() => draft, DRAFT_REBUILT_NOTICE)
   }
@@ -178,35 +152,42 @@ export class DraftStore extends BaseStore<DraftState> {
     return this.state.isLoaded && this.state.activeImport === null
   }
 
-  private async importVideos(selectFiles: () => Promise<PickedFile[]>): Promise<void> {
+  private updateProblems(changes: SourceProblems): void {
+    this.setState({ problems: { ...this.state.problems, ...changes } })
+  }
+
+  private async pickVideos(): Promise<PickedFile[]> {
+    const isGranted = await this.services.pickers.requestVideoAccess()
+    this.setState({ isAccessDenied: !isGranted })
+    return isGranted ? this.services.pickers.pickVideos(countFreeSlots(this.state.draft)) : []
+  }
+
+  private async importVideos(selection: Promise<PickedFile[]>): Promise<void> {
     try {
-      await this.runImport('videos', async () => this.addPickedFiles(await selectFiles()))
+      await this.importTracker.runImport('videos', () => this.addSelection(selection))
     } catch {
       await this.applyEdit((draft) => draft, PICKER_FAILED_NOTICE)
     }
   }
 
-  private async addPickedFiles(pickedFiles: PickedFile[]): Promise<void> {
+  private async addSelection(selection: Promise<PickedFile[]>): Promise<void> {
+    const previousNotice = this.state.notice
+    const pickedFiles = await selection
     if (pickedFiles.length === 0) return
+    // Without a record, every launch would recover and probe a file whose probe crashes the app.
+    await this.writeDraft()
     const imported = await this.importer.importClips(pickedFiles, countFreeSlots(this.state.draft))
-    const newProblems = await findSourceProblems(this.services, {
-      clips: imported.clips.filter((clip) => !isProbed(clip)),
-      audioFileUri: null
-    })
-    this.setState({ problems: { ...this.state.problems, ...newProblems } })
+    this.updateProblems(imported.problems)
+
+    // The user may have removed or restored a clip during the import.
+    const freeSlotCount = countFreeSlots(this.state.draft)
+    const surplusClips = imported.clips.slice(freeSlotCount)
+    const surplusCount = imported.surplusCount + surplusClips.length
+    const keepsUndo = this.state.notice !== previousNotice && imported.clips.length < freeSlotCount
     await this.applyEdit(
       (draft) => edits.addClips(draft, imported.clips),
-      createSkippedNotice(imported)
+      createSkippedNotice({ ...imported, surplusCount }) ?? (keepsUndo ? this.state.notice : null)
     )
-  }
-
-  private async runImport(kind: 'videos' | 'audio', task: () => Promise<void>): Promise<void> {
-    this.setState({ activeImport: kind })
-    try {
-      await task()
-    } finally {
-      await ignoreRejection(this.services.pickers.clearCache())
-      this.setState({ activeImport: null })
-    }
+    await this.importer.deleteClipFiles(surplusClips)
   }
 }

@@ -10,7 +10,7 @@ export const MAX_TOTAL_MS = 30 * 60 * 1000
 
 export type SourceProblem = 'missing' | 'unreadable' | 'unsupported'
 
-/** Keyed by the URI of a clip's source or of the MP3. A usable source has no entry. */
+/** Keyed by the URI of a clip's source or of the MP3. Undefined for a usable source. */
 export type SourceProblems = Readonly<Partial<Record<string, SourceProblem>>>
 
 export function createDraft(id: string, createdAt: Date): Draft {

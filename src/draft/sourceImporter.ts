@@ -3,13 +3,22 @@ import type { VideoInfo } from '../services/joiner'
 import type { PickedFile } from '../services/pickers'
 import { type DraftStorage, listClipUris } from '../storage/draftStorage'
 import type { AudioFile } from './edits'
-import { createClip, type DraftClip, isProbed, MAX_CLIP_COUNT, MIN_TRIM_MS } from './model'
+import {
+  createClip,
+  type DraftClip,
+  isProbed,
+  MAX_CLIP_COUNT,
+  MIN_TRIM_MS,
+  type SourceProblems
+} from './model'
 import type { SkippedCounts } from './notices'
+import { findSourceProblems } from './sourceProblems'
 
 const UNPROBED_VIDEO: VideoInfo = { durationMs: 0, width: 0, height: 0, hasAudio: false }
 
 export interface ImportedClips extends SkippedCounts {
   clips: DraftClip[]
+  problems: SourceProblems
 }
 
 /** Turns picked files into clips, thumbnails and music in the app's own storage. */
@@ -24,8 +33,11 @@ export class SourceImporter {
     const outcomes = await Promise.all(
       acceptedFiles.map((file) => this.importClip(file).catch(() => 'failed' as const))
     )
+    const clips = outcomes.filter((outcome) => typeof outcome !== 'string')
+    const unprobedSources = { clips: clips.filter((clip) => !isProbed(clip)), audioFileUri: null }
     return {
-      clips: outcomes.filter((outcome) => typeof outcome !== 'string'),
+      clips,
+      problems: await findSourceProblems(this.services, unprobedSources),
       surplusCount: pickedFiles.length - acceptedFiles.length,
       tooShortCount: outcomes.filter((outcome) => outcome === 'tooShort').length,
       failedCount: outcomes.filter((outcome) => outcome === 'failed').length
@@ -57,11 +69,15 @@ export class SourceImporter {
       .catch(() => null)
   }
 
+  async deleteClipFiles(clips: DraftClip[]): Promise<void> {
+    await Promise.all(clips.flatMap(listClipUris).map((uri) => this.storage.deleteFile(uri)))
+  }
+
   private async importClip(pickedFile: PickedFile): Promise<DraftClip | 'tooShort'> {
     const sourceUri = await this.storage.importFile(pickedFile.uri, 'clip')
     const clip = await this.probeClip(sourceUri, pickedFile.name)
     if (!isProbed(clip) || clip.durationMs >= MIN_TRIM_MS) return clip
-    await Promise.all(listClipUris(clip).map((uri) => this.storage.deleteFile(uri)))
+    await this.deleteClipFiles([clip])
     return 'tooShort'
   }
 

@@ -17,22 +17,22 @@ async function findProblem(
   }
 }
 
-/** Probes each clip and the MP3. Never rejects. */
+/** Probes each clip and the MP3. A usable one gets an undefined entry. Never rejects. */
 export async function findSourceProblems(
   services: Services,
   { clips, audioFileUri }: Pick<Draft, 'clips' | 'audioFileUri'>
 ): Promise<SourceProblems> {
   const { joiner } = services
-  const problems: Record<string, SourceProblem> = {}
+  const problems: Record<string, SourceProblem | undefined> = {}
   await Promise.all(
     clips.map(async (clip) => {
       const problem = await findProblem(services, clip.sourceUri, joiner.probe(clip.sourceUri))
-      if (problem || !isProbed(clip)) problems[clip.sourceUri] = problem ?? 'unreadable'
+      problems[clip.sourceUri] = isProbed(clip) ? problem : (problem ?? 'unreadable')
     })
   )
   if (audioFileUri) {
     const problem = await findProblem(services, audioFileUri, joiner.probeAudio(audioFileUri))
-    if (problem) problems[audioFileUri] = problem
+    problems[audioFileUri] = problem
   }
   return problems
 }

@@ -42,6 +42,7 @@ interface RelatedStores {
 export class JoinStore extends BaseStore<JoinState> {
   private abortController = new AbortController()
   private expectedRequestJson = 'null'
+  private sizeEstimate: Promise<number | null> | null = null
   private isClosingResult = false
 
   constructor(
@@ -64,7 +65,7 @@ export class JoinStore extends BaseStore<JoinState> {
   async findSpaceShortage(): Promise<SpaceShortage | null> {
     const freeBytes = await this.services.files.getFreeBytes().catch(() => null)
     const totalMs = getTotalMs(this.stores.draft.getState().draft)
-    const requiredBytes = getRequiredBytes(totalMs, this.state.estimatedSizeBytes ?? 0)
+    const requiredBytes = getRequiredBytes(totalMs, (await this.sizeEstimate) ?? 0)
     return freeBytes !== null && freeBytes < requiredBytes ? { freeBytes, requiredBytes } : null
   }
 
@@ -115,17 +116,24 @@ export class JoinStore extends BaseStore<JoinState> {
     this.abortController.abort()
   }
 
-  /** Clears the draft. A rejection keeps both the result and the draft. */
+  /** Clears the draft that was joined. A rejection keeps both the result and the draft. */
   saveResult(title: string): Promise<void> {
     return this.closeResult(async (result) => {
       await this.stores.library.saveVideo(result, title)
-      await Promise.all([this.stores.draft.clearDraft(), this.stores.settings.recordSave()])
+      await Promise.all([this.clearJoinedDraft(result), this.stores.settings.recordSave()])
     })
   }
 
   /** Keeps the draft. A rejection keeps the result too. */
   discardResult(): Promise<void> {
     return this.closeResult(({ id }) => this.storage.deleteResult(id))
+  }
+
+  /** A result that an earlier launch could not read may be older than the draft. */
+  private async clearJoinedDraft(result: JoinedVideo): Promise<void> {
+    const isReopened = result.id !== this.state.job.id
+    if (isReopened && this.stores.draft.getState().draft.updatedAt > result.createdAt) return
+    await this.stores.draft.clearDraft()
   }
 
   private async closeResult(action: (result: JoinedVideo) => Promise<void>): Promise<void> {
@@ -168,7 +176,8 @@ export class JoinStore extends BaseStore<JoinState> {
     if (requestJson === this.expectedRequestJson) return
     this.expectedRequestJson = requestJson
     if (!this.state.result) joiner.setExpectedRequest(request)
-    const sizeBytes = request && (await joiner.estimateSizeBytes(request).catch(() => null))
+    this.sizeEstimate = request && joiner.estimateSizeBytes(request).catch(() => null)
+    const sizeBytes = await this.sizeEstimate
     if (requestJson === this.expectedRequestJson) this.setState({ estimatedSizeBytes: sizeBytes })
   }
 }

@@ -1,4 +1,5 @@
 import {
+  addVideos,
   getClips,
   getTitles,
   launchApp,
@@ -81,6 +82,43 @@ test('concurrent saves store one video', async () => {
   expect(getTitles(app)).toEqual(['Trip'])
 })
 
+describe('saving a result that was reopened at launch', () => {
+  test('clears the draft that it was joined from', async () => {
+    const app = await launchWithClips()
+    await app.join.startJoin()
+    const relaunchedApp = await launchApp(app)
+    await relaunchedApp.join.saveResult('Trip')
+    expect(getClips(relaunchedApp)).toEqual([])
+  })
+
+  test('keeps a draft that was edited while the result could not be read', async () => {
+    const firstApp = await launchWithClips()
+    await firstApp.join.startJoin()
+    const { readText } = firstApp.files
+    const failSidecarRead = (uri) =>
+      uri.endsWith('record.json') ? Promise.reject(new Error('I/O error')) : readText(uri)
+    const secondApp = await launchApp({
+      files: { ...firstApp.files, readText: failSidecarRead },
+      keyValue: firstApp.keyValue
+    })
+    secondApp.system.advanceClock(60_000)
+    await addVideos(secondApp, 1)
+
+    const thirdApp = await launchApp(firstApp)
+    await thirdApp.join.saveResult('Trip')
+    expect(getTitles(thirdApp)).toEqual(['Trip'])
+    expect(getClips(thirdApp)).toHaveLength(3)
+  })
+})
+
+test('Save clears the draft after the clock moved backwards', async () => {
+  const app = await launchWithClips()
+  app.system.advanceClock(-3_600_000)
+  await app.join.startJoin()
+  await app.join.saveResult('Trip')
+  expect(getClips(app)).toEqual([])
+})
+
 describe('free space for 20 s of clips', () => {
   test.each([
     [47_999_999, { freeBytes: 47_999_999, requiredBytes: 48_000_000 }],
@@ -97,6 +135,16 @@ describe('free space for 20 s of clips', () => {
     jest.spyOn(app.joiner, 'estimateSizeBytes').mockResolvedValue(41_000_000)
     await app.draft.updateClip(getClips(app)[0].id, { isMuted: true })
     app.files.setFreeBytes(50_000_000)
+    expect(await app.join.findSpaceShortage()).toMatchObject({ requiredBytes: 82_000_000 })
+  })
+
+  test('an estimate that is still running is awaited', async () => {
+    const app = await launchWithClips()
+    jest
+      .spyOn(app.joiner, 'estimateSizeBytes')
+      .mockImplementation(() => new Promise((resolve) => setTimeout(() => resolve(41_000_000))))
+    await addVideos(app, 1)
+    app.files.setFreeBytes(80_000_000)
     expect(await app.join.findSpaceShortage()).toMatchObject({ requiredBytes: 82_000_000 })
   })
 })
