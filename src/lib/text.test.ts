@@ -1,4 +1,14 @@
-import { formatMegabytes } from './text'
+import { countCharacters, formatMegabytes } from './text'
+
+test.each([
+  ['an accented letter', 'é'],
+  ['a decomposed accented letter', 'é'.normalize('NFD')],
+  ['a decomposed Hangul syllable', '한'.normalize('NFD')],
+  ['a CRLF line break', '\r\n'],
+  ['an emoji', '🎉']
+])('countCharacters counts %s once', (_, text) => {
+  expect(countCharacters(text)).toBe(1)
+})
 
 test.each([
   [0, '0 MB'],

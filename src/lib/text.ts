@@ -1,6 +1,6 @@
-/** Counts code points, so that an emoji outside the Basic Multilingual Plane counts once. */
+/** Counts code points. A surrogate pair, a decomposed letter and a CRLF each count once. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length
+  return Array.from(text.normalize('NFC').replace(/\r\n/g, '\n')).length
 }
 
 /** `1 clip`, `2 clips`. */

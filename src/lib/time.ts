@@ -2,6 +2,10 @@ import { minutesToSeconds } from 'date-fns/minutesToSeconds'
 import { secondsToMinutes } from 'date-fns/secondsToMinutes'
 
 const TIMECODE_PATTERN = /^(\d+:){0,2}(\d+\.?\d*|\.\d+)$/
+/** The comma, the Arabic comma and decimal separator, and the ideographic full stop. */
+const DECIMAL_SEPARATOR_PATTERN = /[,\u060c\u066b\u3002]/g
+/** Invisible characters that surround numbers copied from right-to-left text. */
+const BIDI_CONTROL_PATTERN = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g
 
 /** Arabic-Indic, Persian, Devanagari and Bengali: the digits that localised keypads produce. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6]
@@ -35,9 +39,11 @@ function convertToAsciiDigit(character: string): string {
 export function parseTimecode(text: string): number | null {
   const normalized = text
     .normalize('NFKC')
+    .replace(BIDI_CONTROL_PATTERN, '')
     .trim()
+    .replace(/^:/, '0:')
     .replace(/\D/g, convertToAsciiDigit)
-    .replace(/[,\u066b]/g, '.')
+    .replace(DECIMAL_SEPARATOR_PATTERN, '.')
     .replace(/\s*([:.])\s*/g, '$1')
   if (!TIMECODE_PATTERN.test(normalized)) return null
   const fields = normalized.split(':').map(Number)
