@@ -20,6 +20,8 @@ export type RangePlayerListener = (event: RangePlayerEvent, player: RangePlayer)
 /** Plays one time range of a `VideoPlayer`, which has no range API of its own. */
 export class RangePlayer extends BaseStore<PlaybackState> implements Playback {
   private listener: RangePlayerListener | null = null
+  /** A drag's callbacks come from the UI thread, so they can arrive after the player is released. */
+  private isConnected = false
   private isBuffering = false
   /** Native events are asynchronous: until this is true, they may predate the last play or seek. */
   private hasAdvanced = false
@@ -37,6 +39,7 @@ export class RangePlayer extends BaseStore<PlaybackState> implements Playback {
   connect(listener: RangePlayerListener): () => void {
     const { videoPlayer } = this
     this.listener = listener
+    this.isConnected = true
     const subscriptions = [
       videoPlayer.addListener('timeUpdate', (event) => this.handleTimeUpdate(event.currentTime)),
       videoPlayer.addListener('statusChange', (event) => this.handleStatus(event.status)),
@@ -47,6 +50,7 @@ export class RangePlayer extends BaseStore<PlaybackState> implements Playback {
     return () => {
       subscriptions.forEach((subscription) => subscription.remove())
       this.pause()
+      this.isConnected = false
     }
   }
 
@@ -75,6 +79,7 @@ export class RangePlayer extends BaseStore<PlaybackState> implements Playback {
 
   /** A new `range` is applied in the same state update as the position. */
   seek(positionMs: number, range = this.state.range): void {
+    if (!this.isConnected) return
     this.recordCommand()
     this.setState({ positionMs, range })
     // A frame that starts at `endMs` is the first one after the range.
@@ -87,12 +92,14 @@ export class RangePlayer extends BaseStore<PlaybackState> implements Playback {
   }
 
   beginScrub(): void {
+    if (!this.isConnected) return
     this.pause()
     this.setState({ isScrubbing: true })
     this.videoPlayer.scrubbingModeOptions = { scrubbingModeEnabled: true }
   }
 
   endScrub(): void {
+    if (!this.isConnected) return
     this.setState({ isScrubbing: false })
     this.videoPlayer.scrubbingModeOptions = { scrubbingModeEnabled: false }
     // In scrubbing mode, iOS drops a seek to the last target of the previous drag.

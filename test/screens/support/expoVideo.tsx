@@ -4,8 +4,7 @@ import { View } from 'react-native'
 const mountedPlayers = new Set<FakeVideoPlayer>()
 
 /** Replaces expo-video's `VideoPlayer`. Tests drive it through the `simulate` methods. */
-export class FakeVideoPlayer {
-  currentTime = 0
+class FakeVideoPlayer {
   duration = 0
   loop = false
   muted = false
@@ -14,9 +13,19 @@ export class FakeVideoPlayer {
   timeUpdateEventInterval = 0
   volume = 1
   private isReleased = false
+  private positionSeconds = 0
   private listeners = new Map<string, Set<(payload) => void>>()
 
   constructor(public source) {}
+
+  get currentTime() {
+    return this.positionSeconds
+  }
+
+  set currentTime(seconds: number) {
+    this.throwIfReleased()
+    this.positionSeconds = seconds
+  }
 
   addListener(eventName: string, listener: (payload) => void) {
     const listeners = this.listeners.get(eventName) ?? new Set()
@@ -30,15 +39,6 @@ export class FakeVideoPlayer {
 
   pause() {
     this.setPlaying(false)
-  }
-
-  seekBy(seconds: number) {
-    this.currentTime += seconds
-  }
-
-  async replaceAsync(source) {
-    this.source = source
-    this.currentTime = 0
   }
 
   release() {
@@ -60,9 +60,13 @@ export class FakeVideoPlayer {
     this.emit('playToEnd')
   }
 
-  private setPlaying(isPlaying: boolean) {
-    // A released native player throws on every call.
+  /** A released native player throws on every call. */
+  private throwIfReleased() {
     if (this.isReleased) throw new Error('VideoPlayer was used after release')
+  }
+
+  private setPlaying(isPlaying: boolean) {
+    this.throwIfReleased()
     if (this.playing === isPlaying) return
     this.playing = isPlaying
     this.emit('playingChange', { isPlaying })
