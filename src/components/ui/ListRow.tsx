@@ -14,7 +14,6 @@ interface ListRowProps extends RowLabelProps {
   /** Without it, the row only displays its value. */
   onPress?: PressHandler
   isDestructive?: boolean
-  isDisabled?: boolean
   isBusy?: boolean
 }
 
@@ -26,7 +25,6 @@ export function ListRow({
   value,
   onPress,
   isDestructive,
-  isDisabled,
   isBusy
 }: ListRowProps): ReactElement {
   const color = isDestructive ? 'danger' : 'primary'
@@ -54,8 +52,8 @@ export function ListRow({
   return (
     <Touchable
       aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
-      className={mergeClasses(ROW_CLASSES, 'active:bg-white/5', isDisabled && 'opacity-50')}
+      isDisabled={isBusy}
+      className={mergeClasses(ROW_CLASSES, 'active:bg-white/5')}
       onPress={onPress}
     >
       {content}
