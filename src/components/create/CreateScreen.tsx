@@ -41,10 +41,10 @@ export function CreateScreen(): ReactElement {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <View className="flex-1">
+      <View className="min-h-20 flex-1">
         <DraftBody onOpenSoundtrack={() => setIsSoundtrackOpen(true)} />
       </View>
-      <View className="gap-2 border-t border-line px-5 py-3">
+      <View className="shrink gap-2 border-t border-line px-5 py-3">
         <DraftNotices />
         <JoinControls />
       </View>

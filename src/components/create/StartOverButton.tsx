@@ -2,11 +2,7 @@ import type { ReactElement } from 'react'
 import { useConfirm } from '../../context/ConfirmContext'
 import { useStores } from '../../context/StoresContext'
 import { useStoreState } from '../../hooks/useStoreState'
-import { Text } from '../ui/Text'
-import { Touchable } from '../ui/Touchable'
-
-/** Leaves room for the header's title on a narrow phone. */
-const MAX_FONT_SCALE = 1.5
+import { HeaderButton } from '../navigation/HeaderButton'
 
 /** Renders nothing while there is nothing to clear, or while an import would refill the draft. */
 export function StartOverButton(): ReactElement | null {
@@ -26,11 +22,5 @@ export function StartOverButton(): ReactElement | null {
     if (isConfirmed) await stores.draft.clearDraft()
   }
 
-  return (
-    <Touchable className="min-h-11 justify-center rounded-control px-3 active:bg-white/10" onPress={handlePress}>
-      <Text variant="label" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        Start over
-      </Text>
-    </Touchable>
-  )
+  return <HeaderButton label="Start over" onPress={handlePress} />
 }

@@ -9,6 +9,7 @@ import { Header } from '../navigation/Header'
 import { EmptyState } from '../ui/EmptyState'
 import { IconButton } from '../ui/IconButton'
 import { Notice } from '../ui/Notice'
+import { NoticeArea } from '../ui/NoticeArea'
 import { Screen } from '../ui/Screen'
 import { createDeleteConfirmation } from '../video/createDeleteConfirmation'
 import { ExportButtons } from '../video/ExportButtons'
@@ -66,14 +67,16 @@ export function VideoDetailView({ video, isDeleted }: VideoDetailViewProps): Rea
   )
   const footer = (
     <>
-      {deleteStatus === 'failed' && (
-        <Notice
-          tone="danger"
-          message="Couldn’t delete the video. Try again."
-          onDismiss={() => setDeleteStatus('idle')}
-        />
-      )}
-      {!isMissing && videoExport.notice && <Notice {...videoExport.notice} />}
+      <NoticeArea>
+        {deleteStatus === 'failed' && (
+          <Notice
+            tone="danger"
+            message="Couldn’t delete the video. Try again."
+            onDismiss={() => setDeleteStatus('idle')}
+          />
+        )}
+        {!isMissing && videoExport.notice && <Notice {...videoExport.notice} />}
+      </NoticeArea>
       <ExportButtons videoExport={videoExport} isDisabled={isMissing || isDeleting} />
     </>
   )

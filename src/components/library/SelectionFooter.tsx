@@ -5,6 +5,7 @@ import { useStores } from '../../context/StoresContext'
 import { formatCount } from '../../lib/text'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
+import { NoticeArea } from '../ui/NoticeArea'
 import { createDeleteConfirmation } from '../video/createDeleteConfirmation'
 
 interface SelectionFooterProps {
@@ -36,9 +37,11 @@ export function SelectionFooter({ selectedIds, onDeleted, onDeleteFailed }: Sele
 
   return (
     <>
-      {failedCount > 0 && !isDeleting && (
-        <Notice tone="danger" message={`Couldn’t delete ${formatCount(failedCount, 'video')}. Try again.`} />
-      )}
+      <NoticeArea>
+        {failedCount > 0 && !isDeleting && (
+          <Notice tone="danger" message={`Couldn’t delete ${formatCount(failedCount, 'video')}. Try again.`} />
+        )}
+      </NoticeArea>
       <Button
         label={selectedIds.size === 0 ? 'Delete' : `Delete ${selectionLabel}`}
         icon="trash-2"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import type { JoinedVideo } from '../../library/model'
 import { Header } from '../navigation/Header'
-import { Button } from '../ui/Button'
+import { HeaderButton } from '../navigation/HeaderButton'
 
 interface SelectionHeaderProps {
   videos: readonly JoinedVideo[]
@@ -23,10 +23,8 @@ export function SelectionHeader({ videos, selectedCount, onSelect, onExit }: Sel
       backLabel="Cancel selection"
       onBack={onExit}
       actions={
-        <Button
+        <HeaderButton
           label={areAllSelected ? 'Select none' : 'Select all'}
-          variant="quiet"
-          className="px-3"
           onPress={() => onSelect(areAllSelected ? [] : videos.map(({ id }) => id))}
         />
       }

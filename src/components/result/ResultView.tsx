@@ -8,6 +8,7 @@ import type { JoinedVideo } from '../../library/model'
 import { Header } from '../navigation/Header'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
+import { NoticeArea } from '../ui/NoticeArea'
 import { Screen } from '../ui/Screen'
 import { FittedPlayer } from '../video/FittedPlayer'
 import { TitleField } from '../video/TitleField'
@@ -33,7 +34,7 @@ export function ResultView({ video, shouldAutoplay }: ResultViewProps): ReactEle
 
   const footer = (
     <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <NoticeArea>{errorMessage && <Notice tone="danger" message={errorMessage} />}</NoticeArea>
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Discard"

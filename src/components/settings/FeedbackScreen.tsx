@@ -9,9 +9,11 @@ import { countCharacters } from '../../lib/text'
 import { feedbackFormSchema, MAX_MESSAGE_LENGTH } from '../../settings/feedback'
 import { goBack } from '../navigation/goBack'
 import { Header } from '../navigation/Header'
+import { HeaderButton } from '../navigation/HeaderButton'
 import { Button } from '../ui/Button'
 import { FormTextField } from '../ui/FormTextField'
 import { Notice, type NoticeTone } from '../ui/Notice'
+import { NoticeArea } from '../ui/NoticeArea'
 import { Screen } from '../ui/Screen'
 import { Text } from '../ui/Text'
 
@@ -67,10 +69,10 @@ export function FeedbackScreen(): ReactElement {
   const sendFeedback = handleSubmit((form) => openExternalApp(() => settings.sendFeedback(form)))
   const shareFeedback = handleSubmit((form) => openExternalApp(() => settings.shareFeedback(form)))
 
-  const clearButton = hasText && <Button label="Clear" variant="quiet" className="px-3" onPress={confirmClear} />
+  const clearButton = hasText && <HeaderButton label="Clear" onPress={confirmClear} />
   const footer = (
     <>
-      {notice && <Notice {...notice} onDismiss={() => setNotice(null)} />}
+      <NoticeArea>{notice && <Notice {...notice} onDismiss={() => setNotice(null)} />}</NoticeArea>
       <View className="flex-row flex-wrap gap-2">
         <Button label="Share instead" variant="secondary" className="grow" onPress={shareFeedback} />
         <Button label="Send" icon="send" className="grow-[3]" onPress={sendFeedback} />

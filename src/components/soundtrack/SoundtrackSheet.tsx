@@ -5,6 +5,7 @@ import { isSoundtrackMissing, MISSING_MP3_MESSAGE } from '../../draft/rules'
 import { useStoreState } from '../../hooks/useStoreState'
 import { Button } from '../ui/Button'
 import { Notice } from '../ui/Notice'
+import { NoticeArea } from '../ui/NoticeArea'
 import { Sheet } from '../ui/Sheet'
 import { MusicOptionRows } from './MusicOptionRows'
 import { SourceRows } from './SourceRows'
@@ -46,7 +47,7 @@ export function SoundtrackSheet({ isOpen, onOpenChange }: SoundtrackSheetProps):
       onClose={handleClose}
       footer={
         <>
-          {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+          <NoticeArea>{errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}</NoticeArea>
           <Button label="Done" onPress={handleClose} />
         </>
       }

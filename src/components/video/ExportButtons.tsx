@@ -15,7 +15,7 @@ export function ExportButtons({ videoExport, isDisabled }: ExportButtonsProps): 
         label="Save to Photos"
         icon="download"
         variant="secondary"
-        className="grow px-3"
+        className="shrink grow px-3"
         isBusy={videoExport.isSavingToPhotos}
         isDisabled={isDisabled}
         onPress={videoExport.saveToPhotos}
