@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 import { createCorruptFile, createFakeVideo, createUnsupportedVideo } from '../doubles'
-import {
-  createVideos,
-  editClip,
-  getCard,
-  getCardDurations,
-  getDraft,
-  relaunchApp,
-  renderCreate
-} from './support/create'
-import { pressDialogButton, recordAnnouncements } from './support/joinedVideos'
-import { pressButton, renderApp } from './support/renderApp'
+import { createVideos, editClip, getCard, getCardDurations, getDraft, renderCreate } from './support/create'
+import { pressButton, pressDialogButton, recordAnnouncements } from './support/interactions'
+import { relaunchApp, renderApp } from './support/renderApp'
 
 describe('a card', () => {
   it('shows the trimmed duration', async () => {

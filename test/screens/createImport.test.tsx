@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { createVideos, getButton, getCardDurations, pickVideos, renderCreate } from './support/create'
-import { doubleTapButton, recordAnnouncements } from './support/joinedVideos'
-import { advanceTime, pressButton, renderApp } from './support/renderApp'
+import { createVideos, getCardDurations, pickVideos, renderCreate } from './support/create'
+import { advanceTime, doubleTapButton, getButton, pressButton, recordAnnouncements } from './support/interactions'
+import { renderApp } from './support/renderApp'
 
 const ACCESS_PROMPT = 'Allow access to your videos'
 

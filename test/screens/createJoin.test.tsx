@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native'
 import { createCorruptFile, createFakeVideo } from '../doubles'
-import { createVideos, getButton, pickVideos, relaunchApp, renderCreate } from './support/create'
-import { doubleTapButton, JOIN_DURATION_MS, pressDialogButton, recordAnnouncements } from './support/joinedVideos'
-import { advanceTime, pressButton } from './support/renderApp'
+import { createVideos, pickVideos, renderCreate } from './support/create'
+import {
+  advanceTime,
+  doubleTapButton,
+  getButton,
+  pressButton,
+  pressDialogButton,
+  recordAnnouncements
+} from './support/interactions'
+import { JOIN_DURATION_MS } from './support/joinedVideos'
+import { relaunchApp } from './support/renderApp'
 
 /** 20 seconds of clips, which require 48 MB of free space. The join never completes. */
 async function renderJoinableDraft() {

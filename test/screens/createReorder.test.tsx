@@ -2,9 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { createCorruptFile, createFakeVideo } from '../doubles'
-import { getButton, getCard, getCardDurations, getDraft, renderCreate, runAccessibilityAction } from './support/create'
-import { recordAnnouncements } from './support/joinedVideos'
-import { advanceTime } from './support/renderApp'
+import { getCard, getCardDurations, getDraft, renderCreate } from './support/create'
+import { advanceTime, getButton, recordAnnouncements, runAccessibilityAction } from './support/interactions'
 
 const ROW_HEIGHT = 84
 

@@ -7,13 +7,13 @@ import {
   fireLayout,
   fireTap,
   openPreview,
-  openRoute,
   playUntil,
   renderWithClips,
   TRACK_WIDTH
 } from './support/editing'
 import { getMountedPlayers } from './support/expoVideo'
-import { pressButton, renderApp } from './support/renderApp'
+import { openRoute, pressButton } from './support/interactions'
+import { renderApp } from './support/renderApp'
 
 /** 2 s, 3 s and 5 s. */
 const CLIPS = [

@@ -3,7 +3,7 @@ import { TRACK_INSET } from '../../src/components/preview/SeekBar'
 import { selectClipAudio, setAudioFileStart, setMusicOptions, type MusicOptions } from '../../src/draft/edits'
 import { createFakeMp3 } from '../doubles'
 import { findPlayer, fireTap, openPreview, playUntil, renderWithClips, TRACK_WIDTH } from './support/editing'
-import { pressButton } from './support/renderApp'
+import { pressButton } from './support/interactions'
 
 /** Two 10-second clips and an 8-second MP3 that starts at 2 s. */
 async function renderWithMusic(options: MusicOptions = {}) {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { relaunchApp } from './support/create'
-import { doubleTapButton, pressDialogButton, typeText } from './support/joinedVideos'
-import { pressButton, renderApp } from './support/renderApp'
+import { doubleTapButton, pressButton, pressDialogButton, typeText } from './support/interactions'
+import { relaunchApp, renderApp } from './support/renderApp'
 
 const MESSAGE = 'Please add captions'
 

@@ -2,12 +2,13 @@ import { act, screen } from '@testing-library/react-native'
 import { View } from 'react-native'
 import { encodeVideo } from '../../src/storage/videoDirectories'
 import { createTestServices } from '../doubles'
+import { getTab, pressButton, pressElement } from './support/interactions'
 import { renderWithVideos, startJoin } from './support/joinedVideos'
-import { pressButton, pressElement, renderApp } from './support/renderApp'
+import { renderApp } from './support/renderApp'
 
 const getRows = () => screen.getAllByRole('button', { name: /2 clips$/ })
 
-const openLibraryTab = () => pressElement(screen.getByRole('tab', { name: 'Joined Videos' }))
+const openLibraryTab = () => pressElement(getTab('Joined Videos'))
 
 // Views have no size in Jest, and FlashList renders every row whose height is 0.
 beforeAll(() => {

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter, Platform } from 'react-native'
-import { doubleTapButton, pressDialogButton, renderWithVideos } from './support/joinedVideos'
-import { pressButton, pressElement } from './support/renderApp'
+import {
+  doubleTapButton,
+  getTab,
+  pressButton,
+  pressDialogButton,
+  pressElement,
+  runAccessibilityAction
+} from './support/interactions'
+import { renderWithVideos } from './support/joinedVideos'
 
 const TITLES = ['First', 'Second', 'Third']
 
@@ -24,9 +31,7 @@ describe('entering selection mode', () => {
   it('selects a video through its screen-reader action', async () => {
     await renderWithVideos(TITLES, '/videos')
 
-    fireEvent(screen.getByRole('button', { name: 'Second' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'select' }
-    })
+    await runAccessibilityAction('Second', 'select')
 
     expect(getCheckbox('Second')).toBeChecked()
   })
@@ -68,8 +73,8 @@ describe('selection mode', () => {
   it('ends when the user switches tabs', async () => {
     await renderWithFirstSelected()
 
-    await pressElement(screen.getByRole('tab', { name: 'Create' }))
-    await pressElement(screen.getByRole('tab', { name: 'Joined Videos' }))
+    await pressElement(getTab('Create'))
+    await pressElement(getTab('Joined Videos'))
 
     expect(screen.queryAllByRole('checkbox')).toEqual([])
   })

@@ -1,13 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
-import {
-  doubleTapButton,
-  JOIN_DURATION_MS,
-  navigateBack,
-  recordAnnouncements,
-  renderWithVideos,
-  startJoin
-} from './support/joinedVideos'
-import { advanceTime, pressButton, renderApp } from './support/renderApp'
+import { advanceTime, doubleTapButton, navigateBack, pressButton, recordAnnouncements } from './support/interactions'
+import { JOIN_DURATION_MS, renderWithVideos, startJoin } from './support/joinedVideos'
+import { renderApp } from './support/renderApp'
 
 async function renderStalledJoin() {
   const app = await renderWithVideos([])

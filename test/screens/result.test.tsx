@@ -1,16 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
-import { relaunchApp } from './support/create'
 import { getMountedPlayers } from './support/expoVideo'
-import {
-  doubleTapButton,
-  navigateBack,
-  pressDialogButton,
-  renderWithVideos,
-  startJoin,
-  typeText,
-  UNUSUAL_TITLES
-} from './support/joinedVideos'
-import { pressButton, renderApp } from './support/renderApp'
+import { doubleTapButton, navigateBack, pressButton, pressDialogButton, typeText } from './support/interactions'
+import { renderWithVideos, startJoin, UNUSUAL_TITLES } from './support/joinedVideos'
+import { relaunchApp, renderApp } from './support/renderApp'
 
 async function renderResult(savedTitles: string[] = []) {
   const app = await renderWithVideos(savedTitles)

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { createTestServices } from '../doubles'
+import { pressButton } from './support/interactions'
 import { renderWithVideos } from './support/joinedVideos'
-import { pressButton, renderApp } from './support/renderApp'
+import { renderApp } from './support/renderApp'
 
 const STORE_URL = 'https://store.example/reelknit'
 

@@ -6,7 +6,8 @@ import { ErrorBoundary } from '../../app/_layout'
 import { AppProviders } from '../../src/context/AppProviders'
 import * as storeLoader from '../../src/stores/loadStores'
 import { createFakeVideo, createTestServices } from '../doubles'
-import { advanceTime, pressButton, pressElement, renderApp } from './support/renderApp'
+import { advanceTime, getTab, pressButton, pressElement } from './support/interactions'
+import { renderApp } from './support/renderApp'
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }))
 
@@ -48,7 +49,7 @@ describe('launch', () => {
     const loadStores = jest.spyOn(storeLoader, 'loadStores').mockClear()
     await renderApp()
 
-    await pressElement(screen.getByRole('tab', { name: 'Joined Videos' }))
+    await pressElement(getTab('Joined Videos'))
 
     expect(loadStores).toHaveBeenCalledTimes(1)
   })
@@ -68,10 +69,10 @@ describe('navigation', () => {
   it('marks the open tab as selected', async () => {
     await renderApp()
 
-    await pressElement(screen.getByRole('tab', { name: 'Joined Videos' }))
+    await pressElement(getTab('Joined Videos'))
 
-    expect(screen.getByRole('tab', { name: 'Joined Videos' })).toBeSelected()
-    expect(screen.getByRole('tab', { name: 'Create' })).not.toBeSelected()
+    expect(getTab('Joined Videos')).toBeSelected()
+    expect(getTab('Create')).not.toBeSelected()
   })
 
   it('leads from an unknown link to Create', async () => {

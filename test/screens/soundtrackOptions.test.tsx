@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createJoinRequest } from '../../src/join/request'
 import { createFakeVideo } from '../doubles'
-import { getDraft, runAccessibilityAction } from './support/create'
-import { advanceTime, pressElement } from './support/renderApp'
+import { getDraft } from './support/create'
+import { advanceTime, pressElement, runAccessibilityAction } from './support/interactions'
 import { getRadio, pickMp3, renderSoundtrackSheet } from './support/soundtrack'
 
 const SONG_START = 'Start the song at'

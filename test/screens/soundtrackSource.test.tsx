@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { createCorruptFile, createFakeMp3, createFakeVideo } from '../doubles'
-import { getButton, getDraft, relaunchApp, runAccessibilityAction } from './support/create'
-import { advanceTime, pressButton, pressElement } from './support/renderApp'
+import { getDraft } from './support/create'
+import { advanceTime, getButton, pressButton, pressElement, runAccessibilityAction } from './support/interactions'
+import { relaunchApp } from './support/renderApp'
 import { getRadio, getSoundtrackRow, pickMp3, renderSoundtrackSheet } from './support/soundtrack'
 
 const ORIGINAL_AUDIO = 'Keep original audio of each clip'

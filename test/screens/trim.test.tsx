@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
-import { openRoute, renderTrim, renderWithClips } from './support/editing'
+import { renderTrim, renderWithClips } from './support/editing'
 import { getMountedPlayers } from './support/expoVideo'
-import { advanceTime, pressButton, renderApp } from './support/renderApp'
+import { advanceTime, openRoute, pressButton } from './support/interactions'
+import { renderApp } from './support/renderApp'
 
 async function enterTime(label: 'Start' | 'End', text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text)

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { TRACK_INSET } from '../../src/components/trim/useTrimGesture'
 import { fireTap, playUntil, renderTrim, TRACK_WIDTH } from './support/editing'
-import { advanceTime, pressButton } from './support/renderApp'
+import { advanceTime, pressButton } from './support/interactions'
 
 /** Plays from 3 s to 4 s of a 10-second clip that is trimmed to start at 3 s. */
 async function renderPlayingTrim(endMs = 7000) {

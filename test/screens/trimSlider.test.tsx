@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import { Profiler } from 'react'
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { TrimScreen } from '../../src/components/trim/TrimScreen'
 import { TRACK_INSET } from '../../src/components/trim/useTrimGesture'
 import { adjustSlider, beginDrag, fireTap, playUntil, renderTrim, TRACK_WIDTH } from './support/editing'
-import { advanceTime, pressButton } from './support/renderApp'
+import { advanceTime, pressButton } from './support/interactions'
 
 /** The touch position of a time in the default 10-second clip. */
 const getTouchX = (seconds: number) => TRACK_INSET + (TRACK_WIDTH * seconds) / 10
@@ -39,6 +40,21 @@ describe('handles', () => {
     const { player } = await renderTrim()
     await dragBetween(10, 6)
     expect(player.currentTime).toBe(5.999)
+  })
+
+  test('a drag that ends after the screen has closed does not seek the released player', async () => {
+    const { player } = await renderTrim()
+    const drag = await beginDrag('trim-pan', getTouchX(0))
+    await drag.moveTo(getTouchX(4))
+    const { handlers } = getByGestureTestId('trim-pan')
+    await pressButton('Cancel')
+
+    // On a phone, the UI thread runs these worklets until it has processed the unmount.
+    handlers.onUpdate({ x: getTouchX(6) })
+    handlers.onEnd()
+    await advanceTime(0)
+
+    expect(player.currentTime).toBe(4)
   })
 
   test.each(['release', 'cancel'])('%s commits the drag and ends scrubbing', async (method) => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { getMountedPlayers } from './support/expoVideo'
-import { doubleTapButton, pressDialogButton, renderVideoDetail, renderWithVideos } from './support/joinedVideos'
-import { pressButton, renderApp } from './support/renderApp'
+import { doubleTapButton, pressButton, pressDialogButton } from './support/interactions'
+import { renderVideoDetail, renderWithVideos } from './support/joinedVideos'
+import { renderApp } from './support/renderApp'
 
 async function deleteVideo() {
   await pressButton('Delete')

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
-import { navigateBack, pressDialogButton, renderVideoDetail, typeText, UNUSUAL_TITLES } from './support/joinedVideos'
-import { advanceTime, pressButton } from './support/renderApp'
+import { advanceTime, navigateBack, pressButton, pressDialogButton, typeText } from './support/interactions'
+import { renderVideoDetail, UNUSUAL_TITLES } from './support/joinedVideos'
 
 const getStoredTitle = ({ stores }) => stores.library.getState().videos[0].title
 

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import { mergeClasses } from '../../theme/mergeClasses'
 import { Icon, type IconName } from '../ui/Icon'
 import { Text } from '../ui/Text'
@@ -9,6 +9,9 @@ const TABS_BY_ROUTE_NAME: Record<string, { label: string; icon: IconName }> = {
   index: { label: 'Create', icon: 'scissors' },
   videos: { label: 'Joined Videos', icon: 'film' }
 }
+
+// iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             className="min-h-14 flex-1 items-center gap-0.5 active:opacity-70"
             onPress={handlePress}

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
-import { createFakeVideo, createTestServices } from '../../doubles'
-import { advanceTime, pressButton, renderApp } from './renderApp'
+import { act, screen, within } from '@testing-library/react-native'
+import { createFakeVideo } from '../../doubles'
+import { pressButton } from './interactions'
+import { renderApp } from './renderApp'
 
 /** One video for each duration in seconds, so that a card's duration identifies it. */
 export function createVideos(...durationsSeconds: number[]) {
@@ -12,16 +13,12 @@ export async function pickVideos({ services }, videos) {
   await pressButton('Add videos')
 }
 
-/** Launches the app and picks `videos` on Create. */
-export async function renderCreate(videos = createVideos(1, 2, 3)) {
-  const app = await renderApp()
-  await pickVideos(app, videos)
+/** Launches the app with `videos` in the draft. */
+export async function renderCreate(videos = createVideos(1, 2, 3), routes?) {
+  const app = await renderApp({ routes })
+  app.services.pickers.queueVideos(videos)
+  await act(() => app.stores.draft.addVideos())
   return app
-}
-
-export function relaunchApp({ services: { files, keyValue }, unmount }, initialUrl = '/') {
-  unmount()
-  return renderApp({ services: createTestServices({ files, keyValue }), initialUrl })
 }
 
 export function getDraft({ stores }) {
@@ -31,16 +28,6 @@ export function getDraft({ stores }) {
 /** Applies `changes` as the Trim screen's Save does. */
 export async function editClip(app, index: number, changes) {
   await act(() => app.stores.draft.updateClip(getDraft(app).clips[index].id, changes))
-}
-
-/** Runs a screen reader action on the control that shows `text`. */
-export async function runAccessibilityAction(text: string, actionName: string) {
-  fireEvent(screen.getByText(text), 'accessibilityAction', { nativeEvent: { actionName } })
-  await advanceTime(0)
-}
-
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name })
 }
 
 export function getCard(index: number) {

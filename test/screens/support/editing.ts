@@ -1,31 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { router } from 'expo-router'
 import { DeviceEventEmitter } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { createFakeVideo } from '../../doubles'
+import { editClip, getDraft, renderCreate } from './create'
 import { getMountedPlayers } from './expoVideo'
-import { advanceTime, renderApp } from './renderApp'
+import { advanceTime, openRoute } from './interactions'
 
 export const TRACK_WIDTH = 200
-export const FRAME_INTERVAL_MS = 16
+const FRAME_INTERVAL_MS = 16
 
 /** Each entry of `clips` holds the options of `createFakeVideo` and the clip's saved `changes`. */
 export async function renderWithClips(clips, routes?) {
-  const app = await renderApp({ routes })
-  const getClips = () => app.stores.draft.getState().draft.clips
-  app.services.pickers.queueVideos(clips.map(({ changes, ...video }) => createFakeVideo(video)))
-  await act(async () => {
-    await app.stores.draft.addVideos()
-    for (const clip of getClips())
-      await app.stores.draft.updateClip(clip.id, clips[clip.order].changes ?? {})
-  })
-  return { ...app, getClips }
-}
-
-export async function openRoute(href: string) {
-  act(() => router.push(href))
-  await advanceTime(0)
+  const app = await renderCreate(
+    clips.map(({ changes, ...video }) => createFakeVideo(video)),
+    routes
+  )
+  for (const [index, { changes }] of clips.entries()) {
+    if (changes) await editClip(app, index, changes)
+  }
+  return { ...app, getClips: () => getDraft(app).clips }
 }
 
 export async function fireLayout(testId: string, width: number, height: number) {

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 import { router } from 'expo-router'
-import { AccessibilityInfo } from 'react-native'
 import { createTestServices } from '../../doubles'
 import { addVideos, launchApp, saveVideo } from '../../storage/support/launchApp'
-import { advanceTime, pressButton, pressElement, renderApp } from './renderApp'
+import { advanceTime, pressButton } from './interactions'
+import { renderApp } from './renderApp'
 
 /** Longer than the stand-in joiner takes. */
 export const JOIN_DURATION_MS = 100
@@ -44,32 +44,4 @@ export async function startJoin({ stores }) {
     router.push('/processing')
   })
   await advanceTime(JOIN_DURATION_MS)
-}
-
-/** Dispatches the action of Android's back button and of the iOS swipe. */
-export async function navigateBack() {
-  act(() => router.back())
-  await advanceTime(0)
-}
-
-export async function pressDialogButton(name: string) {
-  await pressElement(within(await screen.findByTestId('dialog')).getByRole('button', { name }))
-}
-
-export async function doubleTapButton(name: string) {
-  const button = screen.getByRole('button', { name })
-  fireEvent.press(button)
-  fireEvent.press(button)
-  await advanceTime(0)
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text)
-  await advanceTime(0)
-}
-
-/** Returns a function that lists the screen-reader announcements made since this call. */
-export function recordAnnouncements() {
-  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear()
-  return () => announce.mock.calls.map(([message]) => message)
 }

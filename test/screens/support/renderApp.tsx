@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { waitFor } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import { useEffect } from 'react'
 import { AppProviders } from '../../../src/context/AppProviders'
 import { useStores } from '../../../src/context/StoresContext'
-import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/hooks/useGuardedPress'
 import type { Stores } from '../../../src/stores/loadStores'
 import { createTestServices, type TestServices } from '../../doubles'
 
@@ -40,18 +39,8 @@ export async function renderApp({
   return { services, stores: onLoad.mock.calls[0][0], getPathname: view.getPathname, unmount: view.unmount }
 }
 
-/** Runs the timers and promises that are due within `durationMs`. */
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs))
-}
-
-/** Presses `element` long enough after the previous press that the two are not a double tap. */
-export async function pressElement(element) {
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS)
-  fireEvent.press(element)
-  await advanceTime(0)
-}
-
-export async function pressButton(name: string | RegExp) {
-  await pressElement(await screen.findByRole('button', { name }))
+/** Closes the app, and launches it again with the same files and records. */
+export function relaunchApp({ services: { files, keyValue }, unmount }, initialUrl = '/') {
+  unmount()
+  return renderApp({ services: createTestServices({ files, keyValue }), initialUrl })
 }

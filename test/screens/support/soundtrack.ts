@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createFakeMp3 } from '../../doubles'
-import { getButton, renderCreate } from './create'
-import { pressElement } from './renderApp'
+import { renderCreate } from './create'
+import { getButton, pressElement } from './interactions'
 
 export function getSoundtrackRow() {
   return getButton('Soundtrack')

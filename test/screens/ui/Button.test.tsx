@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Button } from '../../../src/components/ui/Button'
-import { advanceTime, pressButton } from '../support/renderApp'
+import { advanceTime, pressButton } from '../support/interactions'
 
 function tapButton(name: string, nativeEvent = {}) {
   fireEvent.press(screen.getByRole('button', { name }), { nativeEvent })

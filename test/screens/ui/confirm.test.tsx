@@ -1,6 +1,6 @@
 import { act, renderHook, screen } from '@testing-library/react-native'
 import { ConfirmProvider, useConfirm } from '../../../src/context/ConfirmContext'
-import { pressButton } from '../support/renderApp'
+import { pressButton } from '../support/interactions'
 
 function openDialogs(...titles: string[]) {
   const { result } = renderHook(useConfirm, { wrapper: ConfirmProvider })
