@@ -25,7 +25,8 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
-        url: appUrl,
+        // Metro answers this only once it has built the bundle, so no test waits for the build.
+        url: `${appUrl}/index.tsx.bundle?platform=web&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
         env: { CI: '1', BROWSER: 'none' },
         timeout: 300_000
       }
