@@ -3,7 +3,6 @@ import { generateMp3, generateVideo } from '../../media/generate'
 import { readColorName, readFrameIndexes } from '../../media/inspect'
 import {
   addSamples,
-  chooseFiles,
   expect,
   findAccessibilityViolations,
   openApp,
@@ -11,7 +10,7 @@ import {
   pressControl,
   test
 } from './support'
-import { getButton, openWithVideos } from './support/create'
+import { getButton, openWithVideos, pickMp3 } from './support/create'
 import { captureElement, clickTrack, enterTrim, recordPresentedFrames } from './support/editing'
 
 /** Red from 2 s to 4 s, then blue from 5 s to 8 s. */
@@ -72,9 +71,7 @@ test('a turned clip is letterboxed into the frame of the first clip', async ({ p
 test('looped music restarts while the picture continues', async ({ page }) => {
   await createTrimmedDraft(page)
   await pressButton(page, /^Soundtrack/)
-  await chooseFiles(page.getByRole('radio', { name: /Pick MP3 file/ }), [
-    generateMp3({ durationSeconds: 3 })
-  ])
+  await pickMp3(page, generateMp3({ durationSeconds: 3 }))
   await expect(page.getByRole('switch', { name: 'Fade out at the end' })).toBeVisible()
   await pressControl(page.getByRole('switch', { name: 'Loop music if shorter than video' }))
   await pressButton(page, 'Done')

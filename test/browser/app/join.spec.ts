@@ -7,7 +7,6 @@ import {
   readFrameIndexes
 } from '../../media/inspect'
 import {
-  chooseFiles,
   downloadStoredFile,
   expect,
   findAccessibilityViolations,
@@ -17,7 +16,7 @@ import {
   setCondition,
   test
 } from './support'
-import { generateVideos, getCardDurations, openWithVideos } from './support/create'
+import { generateVideos, getCardDurations, openWithVideos, pickMp3 } from './support/create'
 import { enterTrim } from './support/editing'
 import {
   getVideoRows,
@@ -38,9 +37,7 @@ const createRange = (start: number, length: number) =>
 
 async function pickMusic(page: Page, durationSeconds: number) {
   await pressButton(page, /^Soundtrack/)
-  await chooseFiles(page.getByRole('radio', { name: 'Pick MP3 file' }), [
-    generateMp3({ frequency: MUSIC_FREQUENCY, durationSeconds })
-  ])
+  await pickMp3(page, generateMp3({ frequency: MUSIC_FREQUENCY, durationSeconds }))
   await expect(page.getByRole('radio', { name: 'Use MP3 file' })).toBeChecked()
   await pressButton(page, 'Done')
 }

@@ -8,18 +8,13 @@ import {
   getCards,
   openWithVideos
 } from './support/create'
+import { getCenter, MOVE_STEP_COUNT, startTouchDrag } from './support/pointer'
 
 const ROW_HEIGHT = 84
 const CARD_GAP = 8
-const MOVE_STEP_COUNT = 12
 
 function getGrip(page: Page, index: number) {
   return page.getByTestId('drag-grip').nth(index)
-}
-
-async function getCenter(element: Locator) {
-  const { x, y, width, height } = await element.boundingBox()
-  return { x: x + width / 2, y: y + height / 2 }
 }
 
 /** Holds the mouse button on `element` until its card is lifted, then moves it by `distanceY`. */
@@ -41,14 +36,9 @@ async function dragWithMouse(element: Locator, distanceY: number) {
 }
 
 async function dragWithTouch(element: Locator, distanceY: number) {
-  const session = await element.page().context().newCDPSession(element.page())
   const { x, y } = await getCenter(element)
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] })
-  for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
-    const touchPoints = [{ x, y: y + (distanceY * step) / MOVE_STEP_COUNT }]
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints })
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+  const releaseTouch = await startTouchDrag(element.page(), { x, y }, { x, y: y + distanceY })
+  await releaseTouch()
 }
 
 function measureCardGaps(page: Page) {

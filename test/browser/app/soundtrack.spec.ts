@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test'
 import { generateFile } from '../../media/fixtureCache'
 import { generateMp3, generateVideo } from '../../media/generate'
 import {
-  chooseFiles,
   expect,
   findAccessibilityViolations,
   openApp,
@@ -10,13 +8,9 @@ import {
   pressControl,
   test
 } from './support'
-import { generateVideos, getButton, openWithVideos } from './support/create'
+import { generateVideos, getButton, openWithVideos, pickMp3 } from './support/create'
 
 const SOUNDTRACK_ROW = /^Soundtrack/
-
-function pickMp3(page: Page, filePath: string) {
-  return chooseFiles(page.getByRole('radio', { name: 'Pick MP3 file' }), [filePath])
-}
 
 test.beforeEach(async ({ page }) => {
   await openWithVideos(page, [...generateVideos(1, 2), generateVideo({ tone: null })])

@@ -18,11 +18,7 @@ import {
   recordPresentedFrames
 } from './support/editing'
 import { joinDraft, listStoredMp4s } from './support/joinedVideos'
-
-interface Point {
-  x: number
-  y: number
-}
+import { getCenter, MOVE_STEP_COUNT, startTouchDrag, type Point } from './support/pointer'
 
 const generateFiveMinuteVideo = () => generateVideo({ durationSeconds: 300, tone: null })
 const listIndexes = (first: number, count: number) =>
@@ -39,29 +35,18 @@ async function readVisibleFrameIndex(page: Page) {
   return readFrameIndexes(await captureElement(page.locator('video')), letterboxCrop)[0]
 }
 
-async function dragByMouse(page: Page, start: Point, endX: number) {
+async function startMouseDrag(page: Page, start: Point, end: Point) {
   await page.mouse.move(start.x, start.y)
   await page.mouse.down()
-  await page.mouse.move(endX, start.y, { steps: 10 })
+  await page.mouse.move(end.x, end.y, { steps: MOVE_STEP_COUNT })
   return () => page.mouse.up()
 }
 
-async function dragByTouch(page: Page, start: Point, endX: number) {
-  const session = await page.context().newCDPSession(page)
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] })
-  for (let step = 1; step <= 10; step++) {
-    const point = { x: start.x + ((endX - start.x) * step) / 10, y: start.y }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] })
-  }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
-}
-
 /** Drags a handle by `fraction` of the track. Resolves with the function that releases it. */
-async function dragHandle(page: Page, name: string, fraction: number, drag = dragByTouch) {
+async function dragHandle(page: Page, name: string, fraction: number, startDrag = startTouchDrag) {
   const track = await page.getByTestId('trim-track').boundingBox()
-  const handle = await page.getByRole('slider', { name }).boundingBox()
-  const start = { x: handle.x + handle.width / 2, y: handle.y + handle.height / 2 }
-  return drag(page, start, start.x + fraction * track.width)
+  const { x, y } = await getCenter(page.getByRole('slider', { name }))
+  return startDrag(page, { x, y }, { x: x + fraction * track.width, y })
 }
 
 test('acceptance 4: a 5:00 clip trimmed to 1:00–2:00 and a 0:30 clip join to 1:30', async ({
@@ -91,7 +76,10 @@ test('acceptance 5: start 2:00 and end 1:00 disable Save and show an error', asy
   await expect(getTimeField(page, 'End')).toHaveValue('1:00')
 })
 
-for (const [pointerName, drag] of Object.entries({ mouse: dragByMouse, touch: dragByTouch })) {
+for (const [pointerName, drag] of Object.entries({
+  mouse: startMouseDrag,
+  touch: startTouchDrag
+})) {
   test(`the picture follows both handles in a ${pointerName} drag`, async ({ page }) => {
     await openTrim(page)
     const releaseStart = await dragHandle(page, 'Start handle', 0.2, drag)

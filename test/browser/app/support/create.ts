@@ -32,3 +32,8 @@ export async function openWithVideos(page: Page, filePaths: string[]) {
   await openApp(page)
   await pickVideos(page, filePaths)
 }
+
+/** Picks `filePath` in the open Soundtrack sheet. */
+export function pickMp3(page: Page, filePath: string) {
+  return chooseFiles(page.getByRole('radio', { name: 'Pick MP3 file' }), [filePath])
+}

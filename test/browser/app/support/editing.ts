@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test'
 import { pressButton } from './preview'
 import { test } from './test'
 
-export interface PresentedFrame {
+interface PresentedFrame {
   uri: string
   /** Seconds in the source. */
   mediaTime: number
