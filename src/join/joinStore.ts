@@ -120,7 +120,9 @@ export class JoinStore extends BaseStore<JoinState> {
   saveResult(title: string): Promise<void> {
     return this.closeResult(async (result) => {
       await this.stores.library.saveVideo(result, title)
-      await Promise.all([this.clearJoinedDraft(result), this.stores.settings.recordSave()])
+      // Neither call rejects. Deleting long sources takes seconds, so Save does not wait for them.
+      void this.clearJoinedDraft(result)
+      void this.stores.settings.recordSave()
     })
   }
 

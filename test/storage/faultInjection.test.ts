@@ -7,6 +7,7 @@ import {
   launchApp,
   listOrphanedFiles,
   pickMp3,
+  saveAndCleanUp,
   saveVideo,
   type TestApp
 } from './support/launchApp'
@@ -60,7 +61,7 @@ const SCENARIOS = [
   {
     name: 'save',
     before: JOINED,
-    act: (app) => app.join.saveResult('New'),
+    act: (app) => saveAndCleanUp(app, 'New'),
     after: { clipStarts: [], mp3Name: null, savedTitles: ['New', 'Old'] },
     intermediate: [{ resultTitle: 'New' }, { savedTitles: ['New', 'Old'] }]
   },

@@ -75,6 +75,19 @@ test('a video stays saved when both its record write and the rollback fail', asy
   expect(getTitles(await launchApp(app))).toEqual(['Trip'])
 })
 
+test('Save resolves before the sources are deleted', async () => {
+  const app = await launchWithClips()
+  await app.join.startJoin()
+  const deleteFile = app.files.delete
+  jest
+    .spyOn(app.files, 'delete')
+    .mockImplementation((uri) =>
+      uri.includes('/draft/') ? new Promise(() => {}) : deleteFile(uri)
+    )
+  await app.join.saveResult('Trip')
+  expect(getClips(app)).toEqual([])
+})
+
 test('concurrent saves store one video', async () => {
   const app = await launchWithClips()
   await app.join.startJoin()

@@ -3,7 +3,14 @@ import * as fc from 'fast-check'
 import { moveClip, selectClipAudio } from '../../src/draft/edits'
 import { findClip } from '../../src/draft/model'
 import { createFakeVideo } from '../doubles'
-import { addVideos, getClips, launchApp, listOrphanedFiles, pickMp3 } from './support/launchApp'
+import {
+  addVideos,
+  getClips,
+  launchApp,
+  listOrphanedFiles,
+  pickMp3,
+  saveAndCleanUp
+} from './support/launchApp'
 
 // The model identifies a clip by its unique duration. `audio` is 'original', 'file' or a duration.
 const createModel = () => ({
@@ -76,7 +83,7 @@ const ACTIONS = {
     await job
   },
   async saveResult(model, { app }, seed) {
-    await app.join.saveResult(`Video ${seed}`)
+    await saveAndCleanUp(app, `Video ${seed}`)
     if (model.resultMs === null) return
     model.videos.push(`${model.resultMs} Video ${seed}`)
     Object.assign(model, { clips: [], audio: 'original', removal: null, resultMs: null })

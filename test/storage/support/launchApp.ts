@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { loadStores, type Stores } from '../../../src/stores/loadStores'
 import {
   createFakeMp3,
@@ -47,12 +48,18 @@ export async function launchWithClips(clipCount = 2): Promise<TestApp> {
   return app
 }
 
+/** Saves the result, and waits for the cleanup that Save leaves running. */
+export async function saveAndCleanUp(app: TestApp, title: string): Promise<void> {
+  await app.join.saveResult(title)
+  await setImmediate()
+}
+
 /** Joins two new clips and resolves with the saved video. */
 export async function saveVideo(app: TestApp, title: string) {
   app.system.advanceClock(60_000)
   await addVideos(app, 2)
   await app.join.startJoin()
-  await app.join.saveResult(title)
+  await saveAndCleanUp(app, title)
   return app.library.getState().videos[0]
 }
 
