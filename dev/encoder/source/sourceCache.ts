@@ -1,14 +1,15 @@
 import { toJoinError } from '../../../modules/joiner/src/errors'
+import { MAX_CLIP_COUNT } from '../../../src/draft/model'
 import { readFile } from '../../files/opfs'
 import { openSource } from './source'
 import type { Source } from './source'
 
 // A source holds no file handle, so an evicted one is left to the garbage collector.
-let cached: { key: string; source: Promise<Source> } | null = null
+const sources = new Map<string, Promise<Source>>()
 
 /**
- * Keeps the latest source open, so that a filmstrip parses the index once. Any failure becomes
- * `source_unreadable`.
+ * Keeps the latest sources open, so that the probe and the thumbnails of a clip parse its index
+ * once. Any failure becomes `source_unreadable`.
  */
 export async function withCachedSource<Result>(
   uri: string,
@@ -17,10 +18,12 @@ export async function withCachedSource<Result>(
   try {
     const { size, lastModified } = await readFile(uri)
     const key = `${uri} ${size} ${lastModified}`
-    if (cached?.key !== key) cached = { key, source: openSource(uri) }
-    return await callback(await cached.source)
+    const source = sources.get(key) ?? openSource(uri)
+    sources.set(key, source)
+    if (sources.size > MAX_CLIP_COUNT) sources.delete([...sources.keys()][0])
+    return await callback(await source)
   } catch (error) {
-    cached = null
+    sources.clear()
     throw toJoinError(error, 'source_unreadable', uri)
   }
 }
