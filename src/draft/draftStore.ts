@@ -6,7 +6,14 @@ import { type DraftStorage, listClipUris } from '../storage/draftStorage'
 import { createInitialState, type DraftState } from './draftState'
 import * as edits from './edits'
 import { ImportTracker } from './importTracker'
-import { countFreeSlots, createDraft, type Draft, findClip, type SourceProblems } from './model'
+import {
+  countFreeSlots,
+  createDraft,
+  type Draft,
+  type DraftClip,
+  findClip,
+  type SourceProblems
+} from './model'
 import {
   createRemovalNotice,
   createSkippedNotice,
@@ -92,11 +99,7 @@ export class DraftStore extends BaseStore<DraftState> {
     const clip = findClip(this.state.draft, clipId)
     await this.applyEdit((draft) => edits.updateClip(draft, clipId, changes))
     if (!clip || changes.startMs === undefined || changes.startMs === clip.startMs) return
-    const thumbnailUri = await this.importer.createThumbnail(clip.sourceUri, changes.startMs)
-    if (!thumbnailUri) return
-    const isCurrent = findClip(this.state.draft, clipId)?.startMs === changes.startMs
-    if (isCurrent) await this.applyEdit((draft) => edits.setThumbnail(draft, clipId, thumbnailUri))
-    else await this.storage.deleteFile(thumbnailUri)
+    await this.refreshThumbnail({ ...clip, startMs: changes.startMs })
   }
 
   async removeClip(clipId: string): Promise<void> {
@@ -144,8 +147,17 @@ export class DraftStore extends BaseStore<DraftState> {
     const draft =
       storedDraft ?? edits.addClips(this.state.draft, await this.importer.recoverClips())
     this.setState({ draft, isLoaded: true })
-    if (!storedDraft && draft.clips.length > 0)
-      await this.applyEdit(() => draft, DRAFT_REBUILT_NOTICE)
+    if (storedDraft || draft.clips.length === 0) return
+    await this.applyEdit(() => draft, DRAFT_REBUILT_NOTICE)
+    await Promise.all(draft.clips.map((clip) => this.refreshThumbnail(clip)))
+  }
+
+  private async refreshThumbnail(clip: DraftClip): Promise<void> {
+    const thumbnailUri = await this.importer.createThumbnail(clip)
+    if (!thumbnailUri) return
+    const isCurrent = findClip(this.state.draft, clip.id)?.startMs === clip.startMs
+    if (isCurrent) await this.applyEdit((draft) => edits.setThumbnail(draft, clip.id, thumbnailUri))
+    else await this.storage.deleteFile(thumbnailUri)
   }
 
   private canImport(): boolean {
@@ -189,5 +201,7 @@ export class DraftStore extends BaseStore<DraftState> {
       createSkippedNotice({ ...imported, surplusCount }) ?? (keepsUndo ? this.state.notice : null)
     )
     await this.importer.deleteClipFiles(surplusClips)
+    const addedClips = imported.clips.slice(0, freeSlotCount)
+    await Promise.all(addedClips.map((clip) => this.refreshThumbnail(clip)))
   }
 }

@@ -62,9 +62,10 @@ export class SourceImporter {
   }
 
   /** Resolves with null on failure: a clip can be joined without a thumbnail. */
-  createThumbnail(sourceUri: string, timeMs: number): Promise<string | null> {
+  async createThumbnail(clip: DraftClip): Promise<string | null> {
+    if (!isProbed(clip)) return null
     return this.services.joiner
-      .thumbnail(sourceUri, timeMs)
+      .thumbnail(clip.sourceUri, clip.startMs)
       .then((cachedUri) => this.storage.importFile(cachedUri, 'thumbnail'))
       .catch(() => null)
   }
@@ -84,11 +85,7 @@ export class SourceImporter {
   /** A source that cannot be probed still becomes a clip, so that its card can show the cause. */
   private async probeClip(sourceUri: string, fileName: string | null): Promise<DraftClip> {
     const { joiner, system } = this.services
-    const info = await joiner.probe(sourceUri).catch(() => null)
-    const thumbnailUri = info && (await this.createThumbnail(sourceUri, 0))
-    return createClip(
-      { id: system.createId(), sourceUri, fileName, thumbnailUri },
-      info ?? UNPROBED_VIDEO
-    )
+    const info = await joiner.probe(sourceUri).catch(() => UNPROBED_VIDEO)
+    return createClip({ id: system.createId(), sourceUri, fileName, thumbnailUri: null }, info)
   }
 }

@@ -56,6 +56,17 @@ test('Undo is withdrawn when an import fills the slot of the removed clip', asyn
   expect(app.draft.getState().notice).toBeNull()
 })
 
+test('an imported clip is in the draft before its thumbnail is created', async () => {
+  const app = await launchApp()
+  const thumbnail = pauseNextCall(app.joiner, 'thumbnail')
+  const videoImport = addVideos(app, 1)
+  await thumbnail.paused
+  expect(getClips(app)).toMatchObject([{ thumbnailUri: null }])
+  thumbnail.resume()
+  await videoImport
+  expect(getClips(app)).toMatchObject([{ thumbnailUri: expect.stringMatching(/\.jpg$/) }])
+})
+
 test('Start over during a thumbnail refresh leaves no file', async () => {
   const app = await launchWithClips()
   const move = pauseNextCall(app.files, 'move')
