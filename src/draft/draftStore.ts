@@ -25,7 +25,7 @@ import { SourceImporter } from './sourceImporter'
 import { findSourceProblems } from './sourceProblems'
 import { waitWithTimeout } from './waitWithTimeout'
 
-/** How long launch waits for probes and for a pending selection. Both then continue behind Create. */
+/** How long launch waits for probes, thumbnails and a pending selection, which then continue. */
 const LAUNCH_TIMEOUT_MS = 500
 
 export class DraftStore extends BaseStore<DraftState> {
@@ -49,7 +49,8 @@ export class DraftStore extends BaseStore<DraftState> {
     // A picker call from a destroyed Android activity never settles; its selection becomes pending.
     this.importTracker.abandonSelection()
     const pendingImport = this.importVideos(this.services.pickers.takePendingVideos())
-    await waitWithTimeout(Promise.all([this.checkSources(), pendingImport]), LAUNCH_TIMEOUT_MS)
+    const tasks = [this.checkSources(), this.createMissingThumbnails(), pendingImport]
+    await waitWithTimeout(Promise.all(tasks), LAUNCH_TIMEOUT_MS)
   }
 
   /** Rechecks denied access, and imports a selection that arrived without a waiting caller. */
@@ -149,7 +150,11 @@ export class DraftStore extends BaseStore<DraftState> {
     this.setState({ draft, isLoaded: true })
     if (storedDraft || draft.clips.length === 0) return
     await this.applyEdit(() => draft, DRAFT_REBUILT_NOTICE)
-    await Promise.all(draft.clips.map((clip) => this.refreshThumbnail(clip)))
+  }
+
+  private async createMissingThumbnails(): Promise<void> {
+    const clips = this.state.draft.clips.filter((clip) => clip.thumbnailUri === null)
+    await Promise.all(clips.map((clip) => this.refreshThumbnail(clip)))
   }
 
   private async refreshThumbnail(clip: DraftClip): Promise<void> {
@@ -201,7 +206,6 @@ export class DraftStore extends BaseStore<DraftState> {
       createSkippedNotice({ ...imported, surplusCount }) ?? (keepsUndo ? this.state.notice : null)
     )
     await this.importer.deleteClipFiles(surplusClips)
-    const addedClips = imported.clips.slice(0, freeSlotCount)
-    await Promise.all(addedClips.map((clip) => this.refreshThumbnail(clip)))
+    await this.createMissingThumbnails()
   }
 }

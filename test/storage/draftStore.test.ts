@@ -92,6 +92,14 @@ describe('launch', () => {
     expect(app.keyValue.values.get('damaged:draft')).toBe('{"version":1,"da')
   })
 
+  test('creates a thumbnail that the import did not', async () => {
+    const app = await launchApp()
+    jest.spyOn(app.joiner, 'thumbnail').mockRejectedValueOnce(new Error('decoder is busy'))
+    await addVideos(app, 1)
+    expect(getClips(app)[0].thumbnailUri).toBeNull()
+    expect(getClips(await launchApp(app))[0].thumbnailUri).toMatch(/\.jpg$/)
+  })
+
   test('writes nothing after a failed read', async () => {
     const app = await launchWithClips()
     jest.spyOn(app.keyValue, 'getItem').mockRejectedValueOnce(new Error('I/O error'))

@@ -28,7 +28,7 @@ describe('format version 1', () => {
   test('opens the draft', async () => {
     const { draft, problems } = (await launchFixture(version1)).draft.getState()
     expect(relativizeUris(draft)).toMatchObject(version1.records.draft.data)
-    expect(problems).toEqual({})
+    expect(relativizeUris(problems)).toEqual({ 'draft/clip-c.mp4': 'unreadable' })
   })
 
   test('opens a draft without the optional fields, with every option off', async () => {
@@ -38,7 +38,7 @@ describe('format version 1', () => {
       delete data[field]
     for (const field of ['fileName', 'isMuted', 'rotation']) delete data.clips[0][field]
     expect((await launchFixture(fixture)).draft.getState().draft).toMatchObject({
-      clips: [{ startMs: 1200, isMuted: false, rotation: 0 }, { id: 'clip-b' }],
+      clips: [{ startMs: 1200, isMuted: false, rotation: 0 }, { id: 'clip-b' }, { id: 'clip-c' }],
       audioFileStartMs: 0,
       fadeOutAudio: false,
       keepClipAudio: false
