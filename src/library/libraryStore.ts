@@ -1,7 +1,7 @@
-import { createTaskQueue } from '../lib/promises'
+import { createTaskQueue, ignoreRejection } from '../lib/promises'
 import { BaseStore } from '../lib/store'
 import type { FileService } from '../services/files'
-import type { VideoStorage } from '../storage/videoStorage'
+import type { VideoRecords, VideoStorage } from '../storage/videoStorage'
 import { type JoinedVideo, sortNewestFirst, titleSchema } from './model'
 
 export interface LibraryState {
@@ -25,16 +25,16 @@ export class LibraryStore extends BaseStore<LibraryState> {
     super({ videos: [], missingIds: new Set(), hasLoadFailed: false, lastSavedId: null })
   }
 
-  /** Never rejects: a failure sets `hasLoadFailed`. */
-  loadVideos(): Promise<void> {
-    return this.enqueueTask(async () => {
-      try {
-        const { videos, missingIds, isComplete } = await this.storage.loadVideos()
-        this.setState({ videos: sortNewestFirst(videos), missingIds, hasLoadFailed: !isComplete })
-      } catch {
-        this.setState({ hasLoadFailed: true })
-      }
-    })
+  /**
+   * Resolves once the recorded videos are in the state. The scan of their directories, which is slow
+   * for thousands of videos, continues and precedes any later change. Never rejects.
+   */
+  async loadVideos(): Promise<void> {
+    const records = this.enqueueTask(() => this.loadRecords())
+    this.enqueueTask(async () => this.scanDirectories(await records)).catch(() =>
+      this.setState({ hasLoadFailed: true })
+    )
+    await ignoreRejection(records)
   }
 
   /** Launch checks only each video's directory, so a view calls this for the videos that it shows. */
@@ -82,6 +82,23 @@ export class LibraryStore extends BaseStore<LibraryState> {
 
   dismissLastSaved(): void {
     this.setState({ lastSavedId: null })
+  }
+
+  private async loadRecords(): Promise<VideoRecords> {
+    const records = await this.storage.readRecords()
+    this.setState({
+      videos: sortNewestFirst([...records.values()].filter((video) => video !== null))
+    })
+    return records
+  }
+
+  private async scanDirectories(records: VideoRecords): Promise<void> {
+    const { recoveredVideos, missingIds, isComplete } = await this.storage.scanDirectories(records)
+    this.setState({
+      videos: sortNewestFirst([...this.state.videos, ...recoveredVideos]),
+      missingIds: new Set([...this.state.missingIds, ...missingIds]),
+      hasLoadFailed: !isComplete
+    })
   }
 
   private findVideo(id: string): JoinedVideo | undefined {

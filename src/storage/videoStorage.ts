@@ -6,8 +6,12 @@ import { decodeVideo, encodeVideo, relocateVideo, type VideoDirectories } from '
 
 const KEY_PREFIX = 'video:'
 
-export interface LoadedVideos {
-  videos: JoinedVideo[]
+/** Keyed by video id. An invalid record maps to null. */
+export type VideoRecords = Map<string, JoinedVideo | null>
+
+export interface DirectoryScan {
+  /** Videos that have a directory but no valid record. */
+  recoveredVideos: JoinedVideo[]
   /** Videos that have a record but no directory. */
   missingIds: Set<string>
   /** False when a directory without a valid record could not be read. */
@@ -22,28 +26,37 @@ export class VideoStorage {
     private readonly directories: VideoDirectories
   ) {}
 
-  /** Rejects, before any write, when the records or `videos/` cannot be read. */
-  async loadVideos(): Promise<LoadedVideos> {
-    const [records, entries] = await Promise.all([
-      this.readRecords(),
-      this.services.files.listDirectory(this.paths.videosDirectoryUri)
-    ])
+  async readRecords(): Promise<VideoRecords> {
+    const { keyValue } = this.services
+    const keys = (await keyValue.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
+    const texts = await keyValue.getItems(keys)
+    return new Map(
+      keys.map((key, index) => {
+        const id = key.slice(KEY_PREFIX.length)
+        return [id, decodeVideo(texts[index] ?? '', this.paths.getSavedUri(id))]
+      })
+    )
+  }
+
+  /** Compares `videos/` with `records`. Rejects, before any write, when it cannot be listed. */
+  async scanDirectories(records: VideoRecords): Promise<DirectoryScan> {
+    const entries = await this.services.files.listDirectory(this.paths.videosDirectoryUri)
     const directoryIds = new Set(
       entries.filter((entry) => entry.isDirectory).map(({ name }) => name)
     )
-    const videos = [...records.values()].filter((video) => video !== null)
-    const missingIds = new Set(videos.map(({ id }) => id).filter((id) => !directoryIds.has(id)))
+    const missingIds = new Set([...records.keys()].filter((id) => !directoryIds.has(id)))
+    const recoveredVideos: JoinedVideo[] = []
     let isComplete = true
     for (const id of directoryIds) {
       if (records.get(id)) continue
       try {
         const video = await this.recoverVideo(id, records.has(id))
-        if (video) videos.push(video)
+        if (video) recoveredVideos.push(video)
       } catch {
         isComplete = false
       }
     }
-    return { videos, missingIds, isComplete }
+    return { recoveredVideos, missingIds, isComplete }
   }
 
   /** Moves an unsaved result to `videos/` and writes its record. A rejection leaves it unsaved. */
@@ -61,7 +74,7 @@ export class VideoStorage {
       try {
         await files.move(savedUri, pendingUri)
       } catch {
-        // The directory stays in `videos/`, so the video is saved: `loadVideos` restores its record.
+        // The directory stays in `videos/`, so the video is saved: the next launch restores its record.
         return video
       }
       throw writeError
@@ -74,7 +87,7 @@ export class VideoStorage {
     await this.directories.writeSidecar(this.paths.getSavedUri(video.id), video)
   }
 
-  /** The directory goes first, because `loadVideos` restores a directory that has no record. */
+  /** The directory goes first, because a launch restores a directory that has no record. */
   async deleteVideo(id: string): Promise<void> {
     await this.services.files.delete(this.paths.getSavedUri(id))
     await this.services.keyValue.removeItem(KEY_PREFIX + id)
@@ -82,19 +95,6 @@ export class VideoStorage {
 
   private writeRecord(video: JoinedVideo): Promise<void> {
     return this.services.keyValue.setItem(KEY_PREFIX + video.id, encodeVideo(video))
-  }
-
-  /** Keyed by video id. An invalid record maps to null. */
-  private async readRecords(): Promise<Map<string, JoinedVideo | null>> {
-    const { keyValue } = this.services
-    const keys = (await keyValue.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX))
-    const texts = await keyValue.getItems(keys)
-    return new Map(
-      keys.map((key, index) => {
-        const id = key.slice(KEY_PREFIX.length)
-        return [id, decodeVideo(texts[index] ?? '', this.paths.getSavedUri(id))]
-      })
-    )
   }
 
   /** An invalid record may be a later release's, so it is never overwritten here. */

@@ -46,6 +46,17 @@ test('a record that holds the data of another video does not alias its files', a
   expect((await launchApp(app)).library.getState().videos).toEqual([newer, older])
 })
 
+test('launch does not wait for the scan of the video directories', async () => {
+  const { app } = await launchWithVideos()
+  const { listDirectory } = app.files
+  jest
+    .spyOn(app.files, 'listDirectory')
+    .mockImplementation((uri) =>
+      uri.endsWith('/videos') ? new Promise(() => {}) : listDirectory(uri)
+    )
+  expect(getTitles(await launchApp(app))).toEqual(['Newer', 'Older'])
+})
+
 test('a failed read writes nothing and can be retried', async () => {
   const { app } = await launchWithVideos()
   jest.spyOn(app.keyValue, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'))

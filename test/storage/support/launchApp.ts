@@ -27,7 +27,10 @@ export function createDevice(): Device {
 /** Pass an earlier app as `device` to relaunch it. */
 export async function launchApp({ files, keyValue }: Device = createDevice()): Promise<TestApp> {
   const services = createTestServices({ files, keyValue })
-  return { ...services, ...(await loadStores(services)) }
+  const stores = await loadStores(services)
+  // Lets the scan of the video directories finish. The doubles settle without timers.
+  await new Promise((resolve) => process.nextTick(resolve))
+  return { ...services, ...stores }
 }
 
 export async function addVideos(app: TestApp, videos: FakeFile[] | number): Promise<void> {
