@@ -40,7 +40,7 @@ test('the audio of a clip plays from the start of its trim', async () => {
   expect(findPlayer(getClips()[2].sourceUri)).toMatchObject({ playing: true, currentTime: 4, muted: false })
 })
 
-test('the music stops at its end while the picture continues', async () => {
+test('the music stops at its end while the video continues', async () => {
   const { clipPlayer, musicPlayer } = await renderPlayingPreview()
   await playUntil(clipPlayer, 6.5)
   expect([clipPlayer.playing, musicPlayer.playing]).toEqual([true, false])
@@ -53,7 +53,7 @@ test('a loop returns to the start point', async () => {
   expect(musicPlayer).toMatchObject({ playing: true, currentTime: 2 })
 })
 
-test('music that ends ahead of the picture waits for the next loop', async () => {
+test('music that ends ahead of the video waits for the next loop', async () => {
   const { clipPlayer, musicPlayer } = await renderPlayingPreview({ loopAudio: true })
   await playUntil(musicPlayer, 8)
   await playUntil(clipPlayer, 5.9)
@@ -100,14 +100,14 @@ test('Pause stops the music', async () => {
   expect(musicPlayer.playing).toBe(false)
 })
 
-test('the picture pauses when the system pauses the music', async () => {
+test('the video pauses when the system pauses the music', async () => {
   const { clipPlayer, musicPlayer } = await renderPlayingPreview()
   await playUntil(musicPlayer, 2.1)
   act(() => musicPlayer.pause())
   expect(clipPlayer.playing).toBe(false)
 })
 
-test('an error of the music player shows a notice while the picture continues', async () => {
+test('an error of the music player shows a notice while the video continues', async () => {
   const { clipPlayer, musicPlayer } = await renderPlayingPreview()
   act(() => musicPlayer.simulateStatusChange('error'))
   await playUntil(clipPlayer, 4)

@@ -98,7 +98,7 @@ describe('fields', () => {
     expect(getClip().endMs).toBe(10_033)
   })
 
-  test('the picture follows a typed time', async () => {
+  test('the video follows a typed time', async () => {
     const { player } = await renderTrim()
     await enterTime('Start', '4.5')
     expect(player.currentTime).toBe(4.5)

@@ -17,7 +17,7 @@ test('the player opens paused at the start of the range', async () => {
   expect(player).toMatchObject({ playing: false, currentTime: 3 })
 })
 
-test('the picture is a texture view without native controls', async () => {
+test('the video is a texture view without native controls', async () => {
   await renderTrim()
   const { props } = screen.getByTestId('video-view', { includeHiddenElements: true })
   expect(props).toMatchObject({ surfaceType: 'textureView', nativeControls: false })

@@ -23,7 +23,7 @@ describe('handles', () => {
     expect(getFieldTexts()).toEqual(['00:03.0', '00:10.0'])
   })
 
-  test('the picture follows the handle in scrubbing mode, with idle work suspended', async () => {
+  test('the video follows the handle in scrubbing mode, with idle work suspended', async () => {
     const { player, services } = await renderTrim()
     await pressButton('Play')
     const drag = await beginDrag('trim-pan', getTouchX(0))

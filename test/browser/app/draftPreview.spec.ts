@@ -68,7 +68,7 @@ test('a turned clip is letterboxed into the frame of the first clip', async ({ p
   expect(readColorName(path, 0, 0.63, 0.06), 'the orientation marker').toBe('white')
 })
 
-test('looped music restarts while the picture continues', async ({ page }) => {
+test('looped music restarts while the video continues', async ({ page }) => {
   await createTrimmedDraft(page)
   await pressButton(page, /^Soundtrack/)
   await pickMp3(page, generateMp3({ durationSeconds: 3 }))

@@ -83,7 +83,7 @@ for (const [pointerName, drag] of Object.entries({
   mouse: startMouseDrag,
   touch: startTouchDrag
 })) {
-  test(`the picture follows both handles in a ${pointerName} drag`, async ({ page }) => {
+  test(`the video follows both handles in a ${pointerName} drag`, async ({ page }) => {
     await openTrim(page)
     const releaseStart = await dragHandle(page, 'Start handle', 0.2, drag)
     // Chromium can skip painting the last of several rapid seeks, so frames are read after release.
@@ -138,7 +138,7 @@ test('Play shows only the selected range, then rewinds', async ({ page }) => {
   await expect.poll(() => readVisibleFrameIndex(page)).toBe(90)
 })
 
-test('Turn rotates the picture clockwise', async ({ page }) => {
+test('Turn rotates the video clockwise', async ({ page }) => {
   await openTrim(page)
   await pressButton(page, 'Turn')
   const path = await captureElement(page.locator('video'))
