@@ -1,5 +1,4 @@
-import { toJoinError } from '../../modules/joiner/src/errors'
-import { JoinError } from '../../src/services/joiner'
+import { JoinError, toJoinError } from '../../src/services/joiner'
 import { isQuotaError } from '../files/opfs'
 
 /** An error thrown across a worker boundary loses its class and fields, so it travels as data. */

@@ -1,8 +1,7 @@
 import { type Draft, getClipLabel } from '../draft/model'
 import { describeSourceProblem } from '../draft/rules'
 import { formatCount } from '../lib/text'
-import { DiskFullError } from '../services/files'
-import { JoinError, type JoinErrorCode } from '../services/joiner'
+import type { JoinErrorCode } from '../services/joiner'
 
 export interface JoinJob {
   id: string
@@ -46,14 +45,6 @@ export function describeRemainingTime(remainingMs: number | null): string {
   if (seconds <= REMAINING_STEP_SECONDS) return 'A few seconds left'
   if (seconds < 60) return `About ${seconds} seconds left`
   return `About ${formatCount(Math.round(seconds / 60), 'minute')} left`
-}
-
-export function convertToJoinError(error: unknown): JoinError {
-  if (error instanceof JoinError) return error
-  return new JoinError(
-    error instanceof DiskFullError ? 'no_space' : 'encoder_failed',
-    String(error)
-  )
 }
 
 export function describeJoinError(

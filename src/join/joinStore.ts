@@ -6,16 +6,10 @@ import { BaseStore } from '../lib/store'
 import type { LibraryStore } from '../library/libraryStore'
 import { type JoinedVideo, sortNewestFirst } from '../library/model'
 import type { Services } from '../services'
-import { JoinError } from '../services/joiner'
+import { JoinError, toJoinError } from '../services/joiner'
 import type { SettingsStore } from '../settings/settingsStore'
 import type { PendingStorage } from '../storage/pendingStorage'
-import {
-  convertToJoinError,
-  describeJoinError,
-  estimateRemainingMs,
-  IDLE_JOB,
-  type JoinJob
-} from './job'
+import { describeJoinError, estimateRemainingMs, IDLE_JOB, type JoinJob } from './job'
 import { joinDraft } from './joinDraft'
 import { createJoinRequest } from './request'
 import { getRequiredBytes } from './space'
@@ -98,7 +92,7 @@ export class JoinStore extends BaseStore<JoinState> {
         job: { ...IDLE_JOB, id, status: 'succeeded', progress: 1, outputUri: result.fileUri }
       })
     } catch (error) {
-      await this.failJob(convertToJoinError(error))
+      await this.failJob(toJoinError(error))
     } finally {
       system.setKeepAwake(false)
     }

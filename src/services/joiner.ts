@@ -1,4 +1,5 @@
 import type { Rotation, Size } from '../lib/geometry'
+import { DiskFullError } from './files'
 
 export const JOIN_ERROR_CODES = [
   /** The video is missing, damaged or has no video track. */
@@ -26,6 +27,18 @@ export class JoinError extends Error {
     this.errorCode = errorCode
     this.sourceUri = sourceUri
   }
+}
+
+/** Gives an error of any other type `defaultCode` and `sourceUri`. */
+export function toJoinError(
+  error: unknown,
+  defaultCode: JoinErrorCode = 'encoder_failed',
+  sourceUri: string | null = null
+): JoinError {
+  if (error instanceof JoinError) return error
+  if (error instanceof DiskFullError) return new JoinError('no_space', error.message)
+  const message = error instanceof Error ? error.message : String(error)
+  return new JoinError(defaultCode, message, sourceUri)
 }
 
 /** `width` and `height` are the display size: rotation and pixel aspect ratio applied. */

@@ -1,6 +1,5 @@
 import { MP3 } from 'mediabunny'
 import type { Input, InputAudioTrack, InputTrack, InputVideoTrack } from 'mediabunny'
-import { toJoinError } from '../../../modules/joiner/src/errors'
 import { openInput } from '../../../modules/joiner/src/media/input'
 import type { MediaInput } from '../../../modules/joiner/src/media/input'
 import {
@@ -10,7 +9,7 @@ import {
 } from '../../../modules/joiner/src/media/trackBoxes'
 import { secondsToUs } from '../../../modules/joiner/src/units'
 import type { RandomAccessReader } from '../../../src/services/files'
-import { JoinError } from '../../../src/services/joiner'
+import { JoinError, toJoinError } from '../../../src/services/joiner'
 import { readFile } from '../../files/opfs'
 import { canDecodeCorrectly } from './decodability'
 import { getEditSpans } from './editSpans'

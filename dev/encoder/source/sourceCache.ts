@@ -1,4 +1,4 @@
-import { toJoinError } from '../../../modules/joiner/src/errors'
+import { toJoinError } from '../../../src/services/joiner'
 import { MAX_CLIP_COUNT } from '../../../src/draft/model'
 import { readFile } from '../../files/opfs'
 import { openSource } from './source'

@@ -1,20 +1,19 @@
 import { File, type FileHandle, FileMode } from 'expo-file-system'
 
+import { startTimeSlice } from '../../lib/eventLoop'
 import type { RandomAccessReader, RandomAccessWriter } from '../files'
 import { mapDiskFullError } from './diskSpace'
 
 const YIELD_INTERVAL_MS = 50
 
-let lastYieldTimeMs = 0
+const timeSlice = startTimeSlice(YIELD_INTERVAL_MS)
 
 /**
  * `FileHandle` is synchronous, so a copy loop would only await resolved promises, and would block
  * touches, rendering and native events until it ended. A timer can cost a frame, hence the interval.
  */
-async function yieldToEventLoop(): Promise<void> {
-  if (performance.now() - lastYieldTimeMs < YIELD_INTERVAL_MS) return
-  await new Promise((resolve) => setTimeout(resolve, 0))
-  lastYieldTimeMs = performance.now()
+async function yieldPeriodically(): Promise<void> {
+  if (timeSlice.isExpired()) await timeSlice.startNext()
 }
 
 /** On iOS, seeking a closed handle raises an Objective-C exception instead of a Swift error. */
@@ -30,7 +29,7 @@ export async function openReader(uri: string): Promise<RandomAccessReader> {
   return {
     sizeBytes: file.size,
     async read(start, end) {
-      await yieldToEventLoop()
+      await yieldPeriodically()
       seekHandle(handle, start)
       return handle.readBytes(end - start)
     },
@@ -45,7 +44,7 @@ export async function openWriter(uri: string): Promise<RandomAccessWriter> {
   const handle = file.open(FileMode.WriteOnly)
   return {
     async write(position, bytes) {
-      await yieldToEventLoop()
+      await yieldPeriodically()
       seekHandle(handle, position)
       await mapDiskFullError(() => handle.writeBytes(bytes))
     },
