@@ -20,6 +20,8 @@ import {
 import { joinDraft, listStoredMp4s } from './support/joinedVideos'
 import { getCenter, MOVE_STEP_COUNT, startTouchDrag, type Point } from './support/pointer'
 
+const SEEK_PAINT_DELAY_MS = 400
+
 const generateFiveMinuteVideo = () => generateVideo({ durationSeconds: 300, tone: null })
 const listIndexes = (first: number, count: number) =>
   Array.from({ length: count }, (_, offset) => first + offset)
@@ -35,13 +37,15 @@ async function readVisibleFrameIndex(page: Page) {
   return readFrameIndexes(await captureElement(page.locator('video')), letterboxCrop)[0]
 }
 
-const readPlayerSeconds = (page: Page) =>
-  page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)
-
 async function startMouseDrag(page: Page, start: Point, end: Point) {
   await page.mouse.move(start.x, start.y)
   await page.mouse.down()
-  await page.mouse.move(end.x, end.y, { steps: MOVE_STEP_COUNT })
+  const lastStepX = (end.x - start.x) / MOVE_STEP_COUNT
+  await page.mouse.move(end.x - lastStepX, end.y, { steps: MOVE_STEP_COUNT - 1 })
+  // Chromium can keep showing the earlier frame when two seeks end almost together.
+  await expect(page.locator('video')).toHaveJSProperty('seeking', false)
+  await page.waitForTimeout(SEEK_PAINT_DELAY_MS)
+  await page.mouse.move(end.x, end.y)
   return () => page.mouse.up()
 }
 
@@ -86,14 +90,13 @@ for (const [pointerName, drag] of Object.entries({
   test(`the video follows both handles in a ${pointerName} drag`, async ({ page }) => {
     await openTrim(page)
     const releaseStart = await dragHandle(page, 'Start handle', 0.2, drag)
-    // Chromium can skip painting the last of several rapid seeks, so frames are read after release.
-    await expect.poll(() => readPlayerSeconds(page)).toBeCloseTo(2)
+    await expect.poll(() => readVisibleFrameIndex(page)).toBe(60)
     await releaseStart()
     await expect.poll(() => readVisibleFrameIndex(page)).toBe(60)
     await expect(getTimeField(page, 'Start')).toHaveValue('00:02.0')
 
     const releaseEnd = await dragHandle(page, 'End handle', -0.3, drag)
-    await expect.poll(() => readPlayerSeconds(page)).toBeCloseTo(7)
+    await expect.poll(() => readVisibleFrameIndex(page)).toBe(209)
     await releaseEnd()
     await expect.poll(() => readVisibleFrameIndex(page)).toBe(209)
     await expect(getTimeField(page, 'End')).toHaveValue('00:07.0')
